@@ -1,0 +1,28 @@
+import asyncio
+
+from alembic import context
+from sqlalchemy import Connection, NullPool
+from sqlalchemy.ext.asyncio import create_async_engine
+
+from jacaranda.core.database import build_driver_url
+from jacaranda.core.settings import DatabaseSettings
+from jacaranda.models.base import load_metadata
+
+
+def apply_migrations(connection: Connection) -> None:
+    context.configure(connection=connection, target_metadata=load_metadata())
+    with context.begin_transaction():
+        context.run_migrations()
+
+
+async def connect_and_migrate(database_url: str) -> None:
+    engine = create_async_engine(build_driver_url(database_url), poolclass=NullPool)
+    async with engine.connect() as connection:
+        await connection.run_sync(apply_migrations)
+
+
+asyncio.run(
+    connect_and_migrate(
+        context.config.attributes.get("database_url") or DatabaseSettings().database_url
+    )
+)

@@ -1,0 +1,1194 @@
+"""Create the tables"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "auth_attempt_counters",
+        sa.Column("subject_digest", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("subject_digest", name=op.f("pk_auth_attempt_counters")),
+    )
+    op.create_index(
+        op.f("ix_auth_attempt_counters_expires_at"),
+        "auth_attempt_counters",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "invoice_counters",
+        sa.Column(
+            "series",
+            sa.Enum("F", "S", "R", name="invoiceseries", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("series", "year", name=op.f("pk_invoice_counters")),
+    )
+    op.create_table(
+        "operator_settings",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("company_name", sa.Text(), nullable=True),
+        sa.Column("company_address", sa.Text(), nullable=True),
+        sa.Column("tax_id", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("iban", sa.Text(), nullable=True),
+        sa.Column("bic", sa.Text(), nullable=True),
+        sa.Column("creditor_id", sa.Text(), nullable=True),
+        sa.Column("callout_cents", sa.Integer(), nullable=True),
+        sa.Column("callout_vat_rate", sa.Integer(), nullable=False),
+        sa.Column("service_area_lat", sa.Double(), nullable=False),
+        sa.Column("service_area_lng", sa.Double(), nullable=False),
+        sa.Column("service_area_radius_km", sa.Integer(), nullable=False),
+        sa.CheckConstraint("callout_cents > 0", name=op.f("ck_operator_settings_positive_callout")),
+        sa.CheckConstraint("id = 1", name=op.f("ck_operator_settings_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_operator_settings")),
+    )
+    op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_error_type", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_next_attempt_at"),
+        "outbox_messages",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
+        "price_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column(
+            "labels", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "plumbing",
+                "electrical",
+                "pool",
+                "garden",
+                "cleaning",
+                "handyman",
+                "inspection",
+                "other",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("unit_cents", sa.Integer(), nullable=False),
+        sa.Column("vat_rate", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "usage",
+            sa.Enum(
+                "pool_plan",
+                "garden_plan",
+                "inspection_plan",
+                "home_check",
+                "key_holding",
+                name="priceusage",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_items")),
+        sa.UniqueConstraint("code", name=op.f("uq_price_items_code")),
+        sa.UniqueConstraint("usage", name=op.f("uq_price_items_usage")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "crew", "support", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("email_confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "locale",
+            sa.Enum(
+                "en", "es", "de", "nl", "sv", "fr", name="locale", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("push_enabled", sa.Boolean(), nullable=False),
+        sa.Column("muted_topics", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("billing_name", sa.Text(), nullable=True),
+        sa.Column("billing_address", sa.Text(), nullable=True),
+        sa.Column("tax_id", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)
+    op.create_table(
+        "auth_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_tokens")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_auth_tokens_token_hash")),
+    )
+    op.create_index(op.f("ix_auth_tokens_user_id"), "auth_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "idempotency_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("input_digest", sa.LargeBinary(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_idempotency_records_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "path", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "status",
+                "quotes",
+                "completed_work",
+                "messages",
+                "assignments",
+                "reminders",
+                "billing",
+                "alerts",
+                name="notificationtopic",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text_key", sa.Text(), nullable=False),
+        sa.Column(
+            "parameters", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("resource", sa.Text(), nullable=False),
+        sa.Column("resource_id", sa.Uuid(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False
+    )
+    op.create_table(
+        "payment_methods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("card", "sepa", name="paymentmethodkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.Column("provider_ref", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"],
+            ["users.id"],
+            name=op.f("fk_payment_methods_owner_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_methods")),
+    )
+    op.create_index(
+        op.f("ix_payment_methods_owner_id"), "payment_methods", ["owner_id"], unique=False
+    )
+    op.create_index(
+        "uq_payment_methods_default",
+        "payment_methods",
+        ["owner_id"],
+        unique=True,
+        postgresql_where=sa.text("is_default"),
+    )
+    op.create_table(
+        "professionals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("categories", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("languages", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column("vetted", sa.Boolean(), nullable=False),
+        sa.Column("photo_key", sa.Uuid(), nullable=True),
+        sa.Column("rating_sum", sa.Integer(), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_professionals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_professionals")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_professionals_user_id")),
+    )
+    op.create_table(
+        "properties",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "villa",
+                "apartment",
+                "penthouse",
+                "townhouse",
+                "other",
+                name="propertytype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("systems", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("cover_photo_key", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_properties_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_properties")),
+    )
+    op.create_index(
+        op.f("ix_properties_owner_id_id"), "properties", ["owner_id", "id"], unique=False
+    )
+    op.create_table(
+        "stored_files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "purpose",
+            sa.Enum("photo", "document", "chat", name="filepurpose", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"],
+            ["users.id"],
+            name=op.f("fk_stored_files_uploader_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stored_files")),
+    )
+    op.create_index(
+        op.f("ix_stored_files_created_at"), "stored_files", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_stored_files_uploader_id"), "stored_files", ["uploader_id"], unique=False
+    )
+    op.create_table(
+        "verification_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "password_reset",
+                "email_confirmation",
+                "invitation",
+                name="codepurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_digest", sa.LargeBinary(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_verification_codes_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_codes")),
+        sa.UniqueConstraint(
+            "user_id", "purpose", name=op.f("uq_verification_codes_user_id_purpose")
+        ),
+    )
+    op.create_table(
+        "appliances",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("model", sa.Text(), nullable=False),
+        sa.Column("installed_on", sa.Date(), nullable=True),
+        sa.Column("warranty_ends_on", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_appliances_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appliances")),
+    )
+    op.create_index(op.f("ix_appliances_property_id"), "appliances", ["property_id"], unique=False)
+    op.create_table(
+        "key_holdings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=True),
+        sa.Column("keys", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "active", "ended", name="keyholdingstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("tag", sa.Text(), nullable=True),
+        sa.Column("is_in_custody", sa.Boolean(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_key_holdings_property_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_key_holdings")),
+    )
+    op.create_index(
+        op.f("ix_key_holdings_property_id"), "key_holdings", ["property_id"], unique=False
+    )
+    op.create_table(
+        "plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("pool", "garden", "inspection", name="plantype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "frequency",
+            sa.Enum(
+                "weekly",
+                "fortnightly",
+                "monthly",
+                "quarterly",
+                name="planfrequency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active", "paused", "cancelled", name="planstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("crew_id", sa.Uuid(), nullable=True),
+        sa.Column("next_visit_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["crew_id"], ["users.id"], name=op.f("fk_plans_crew_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_plans_owner_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_plans_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+    )
+    op.create_index(op.f("ix_plans_owner_id"), "plans", ["owner_id"], unique=False)
+    op.create_index(op.f("ix_plans_property_id"), "plans", ["property_id"], unique=False)
+    op.create_table(
+        "service_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("photo_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "plumbing",
+                "electrical",
+                "pool",
+                "garden",
+                "cleaning",
+                "handyman",
+                "inspection",
+                "other",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "urgency",
+            sa.Enum(
+                "low", "normal", "high", "emergency", name="urgency", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "ai_suggested",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("triaged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("preferred_pro_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "quoted",
+                "accepted",
+                "scheduled",
+                "in_progress",
+                "awaiting_approval",
+                "completed",
+                "declined",
+                "cancelled",
+                name="requeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revision_count", sa.Integer(), nullable=False),
+        sa.Column("closing_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"],
+            ["users.id"],
+            name=op.f("fk_service_requests_owner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["preferred_pro_id"],
+            ["professionals.id"],
+            name=op.f("fk_service_requests_preferred_pro_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_service_requests_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_requests")),
+    )
+    op.create_index(
+        op.f("ix_service_requests_owner_id_id"),
+        "service_requests",
+        ["owner_id", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_requests_owner_id_status"),
+        "service_requests",
+        ["owner_id", "status"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_service_requests_property_id"), "service_requests", ["property_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_service_requests_status_status_changed_at"),
+        "service_requests",
+        ["status", "status_changed_at"],
+        unique=False,
+    )
+    op.create_table(
+        "chat_threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("open", "closed", name="threadstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unanswered_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["service_requests.id"],
+            name=op.f("fk_chat_threads_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_chat_threads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_threads")),
+        sa.UniqueConstraint("request_id", name=op.f("uq_chat_threads_request_id")),
+    )
+    op.create_index(op.f("ix_chat_threads_user_id"), "chat_threads", ["user_id"], unique=False)
+    op.create_table(
+        "quotes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("callout_cents", sa.Integer(), nullable=False),
+        sa.Column("callout_vat_rate", sa.Integer(), nullable=False),
+        sa.Column("total_cents", sa.Integer(), nullable=False),
+        sa.Column("vat_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "sent",
+                "accepted",
+                "declined",
+                "expired",
+                name="quotestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("callout_cents > 0", name=op.f("ck_quotes_positive_callout")),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["service_requests.id"],
+            name=op.f("fk_quotes_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quotes")),
+    )
+    op.create_index(
+        op.f("ix_quotes_expires_at"),
+        "quotes",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'sent'"),
+    )
+    op.create_index(op.f("ix_quotes_request_id"), "quotes", ["request_id"], unique=False)
+    op.create_index(
+        "uq_quotes_current",
+        "quotes",
+        ["request_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('sent', 'accepted')"),
+    )
+    op.create_table(
+        "request_status_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "quoted",
+                "accepted",
+                "scheduled",
+                "in_progress",
+                "awaiting_approval",
+                "completed",
+                "declined",
+                "cancelled",
+                name="requeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["service_requests.id"],
+            name=op.f("fk_request_status_changes_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_request_status_changes")),
+    )
+    op.create_index(
+        op.f("ix_request_status_changes_request_id"),
+        "request_status_changes",
+        ["request_id"],
+        unique=False,
+    )
+    op.create_table(
+        "visits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("plan_id", sa.Uuid(), nullable=True),
+        sa.Column("occurrence_date", sa.Date(), nullable=True),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "plumbing",
+                "electrical",
+                "pool",
+                "garden",
+                "cleaning",
+                "handyman",
+                "inspection",
+                "other",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("crew_id", sa.Uuid(), nullable=True),
+        sa.Column("former_crew_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "en_route",
+                "on_site",
+                "paused",
+                "finished",
+                "approved",
+                "revision_requested",
+                "cancelled",
+                name="visitstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("approval_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("revision_reason", sa.Text(), nullable=True),
+        sa.Column("cancellation_reason", sa.Text(), nullable=True),
+        sa.Column("needs_follow_up", sa.Boolean(), nullable=False),
+        sa.Column("previous_visit_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["crew_id"], ["users.id"], name=op.f("fk_visits_crew_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_visits_owner_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_visits_plan_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_visits_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["service_requests.id"],
+            name=op.f("fk_visits_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_visits")),
+        sa.UniqueConstraint(
+            "plan_id", "occurrence_date", name=op.f("uq_visits_plan_id_occurrence_date")
+        ),
+    )
+    op.create_index(
+        op.f("ix_visits_crew_id_scheduled_at_id"),
+        "visits",
+        ["crew_id", "scheduled_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_visits_owner_id_status_scheduled_at"),
+        "visits",
+        ["owner_id", "status", "scheduled_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_visits_property_id_scheduled_at"),
+        "visits",
+        ["property_id", "scheduled_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_visits_request_id"), "visits", ["request_id"], unique=False)
+    op.create_index(
+        op.f("ix_visits_scheduled_at_id"), "visits", ["scheduled_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_visits_status_changed_at"),
+        "visits",
+        ["status_changed_at"],
+        unique=False,
+        postgresql_where=sa.text("needs_follow_up"),
+    )
+    op.create_index(
+        op.f("ix_visits_status_scheduled_at"), "visits", ["status", "scheduled_at"], unique=False
+    )
+    op.create_table(
+        "check_ins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("distance_m", sa.Integer(), nullable=True),
+        sa.Column(
+            "flag",
+            sa.Enum(
+                "too_far",
+                "position_uncertain",
+                "position_mocked",
+                "property_not_located",
+                "assignment_ended",
+                name="checkinflag",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "review",
+            sa.Enum(
+                "pending",
+                "verified",
+                "rejected",
+                "superseded",
+                name="checkinreview",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("crew_id", sa.Uuid(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["crew_id"], ["users.id"], name=op.f("fk_check_ins_crew_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_check_ins_visit_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_ins")),
+    )
+    op.create_index(
+        op.f("ix_check_ins_received_at"),
+        "check_ins",
+        ["received_at"],
+        unique=False,
+        postgresql_where=sa.text("review = 'pending'"),
+    )
+    op.create_index(op.f("ix_check_ins_visit_id"), "check_ins", ["visit_id"], unique=False)
+    op.create_table(
+        "file_attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("file_key", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=True),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("visit_id", sa.Uuid(), nullable=True),
+        sa.Column("thread_id", sa.Uuid(), nullable=True),
+        sa.Column("professional_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["file_key"],
+            ["stored_files.id"],
+            name=op.f("fk_file_attachments_file_key"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["professional_id"],
+            ["professionals.id"],
+            name=op.f("fk_file_attachments_professional_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_file_attachments_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["service_requests.id"],
+            name=op.f("fk_file_attachments_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["chat_threads.id"],
+            name=op.f("fk_file_attachments_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["visit_id"],
+            ["visits.id"],
+            name=op.f("fk_file_attachments_visit_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_file_attachments")),
+    )
+    op.create_index(
+        op.f("ix_file_attachments_file_key"), "file_attachments", ["file_key"], unique=False
+    )
+    op.create_index(
+        op.f("ix_file_attachments_professional_id"),
+        "file_attachments",
+        ["professional_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_file_attachments_property_id"), "file_attachments", ["property_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_file_attachments_request_id"), "file_attachments", ["request_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_file_attachments_thread_id"), "file_attachments", ["thread_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_file_attachments_visit_id"), "file_attachments", ["visit_id"], unique=False
+    )
+    op.create_table(
+        "invoices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("visit_id", sa.Uuid(), nullable=True),
+        sa.Column("plan_id", sa.Uuid(), nullable=True),
+        sa.Column("key_holding_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "series",
+            sa.Enum("F", "S", "R", name="invoiceseries", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column(
+            "locale",
+            sa.Enum(
+                "en", "es", "de", "nl", "sv", "fr", name="locale", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "seller", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "buyer", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("property_name", sa.Text(), nullable=False),
+        sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("total_cents", sa.Integer(), nullable=False),
+        sa.Column("vat_cents", sa.Integer(), nullable=False),
+        sa.Column("service_date", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "paid", "failed", name="invoicestatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["key_holding_id"],
+            ["key_holdings.id"],
+            name=op.f("fk_invoices_key_holding_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_invoices_owner_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["plans.id"], name=op.f("fk_invoices_plan_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["service_requests.id"],
+            name=op.f("fk_invoices_request_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_invoices_visit_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint(
+            "key_holding_id", "service_date", name=op.f("uq_invoices_key_holding_id_service_date")
+        ),
+        sa.UniqueConstraint("number", name=op.f("uq_invoices_number")),
+        sa.UniqueConstraint("request_id", name=op.f("uq_invoices_request_id")),
+        sa.UniqueConstraint("visit_id", name=op.f("uq_invoices_visit_id")),
+    )
+    op.create_index(op.f("ix_invoices_owner_id_id"), "invoices", ["owner_id", "id"], unique=False)
+    op.create_index(
+        op.f("ix_invoices_status_issued_at"), "invoices", ["status", "issued_at"], unique=False
+    )
+    op.create_table(
+        "log_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "visit",
+                "installation",
+                "repair",
+                "note",
+                name="logentrykind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "colour",
+            sa.Enum(
+                "blue",
+                "green",
+                "orange",
+                "red",
+                "grey",
+                name="logentrycolour",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_log_entries_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_log_entries_visit_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_log_entries")),
+        sa.UniqueConstraint("visit_id", name=op.f("uq_log_entries_visit_id")),
+    )
+    op.create_index(
+        op.f("ix_log_entries_property_id_date_id"),
+        "log_entries",
+        ["property_id", "date", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "phase",
+            sa.Enum("before", "during", "after", name="photophase", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("file_key", sa.Uuid(), nullable=False),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column(
+            "flag",
+            sa.Enum(
+                "clock_moved_back",
+                "assignment_ended",
+                name="eventflag",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("crew_id", sa.Uuid(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["crew_id"], ["users.id"], name=op.f("fk_photos_crew_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_photos_visit_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(op.f("ix_photos_visit_id"), "photos", ["visit_id"], unique=False)
+    op.create_table(
+        "reviews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("professional_id", sa.Uuid(), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("rating", sa.Integer(), nullable=False),
+        sa.Column("comment", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["professional_id"],
+            ["professionals.id"],
+            name=op.f("fk_reviews_professional_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_reviews_visit_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
+        sa.UniqueConstraint("visit_id", name=op.f("uq_reviews_visit_id")),
+    )
+    op.create_index(
+        op.f("ix_reviews_professional_id_id"), "reviews", ["professional_id", "id"], unique=False
+    )
+    op.create_table(
+        "visit_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "start",
+                "pause",
+                "resume",
+                "finish",
+                name="visiteventtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("photo_key", sa.Uuid(), nullable=False),
+        sa.Column(
+            "flag",
+            sa.Enum(
+                "clock_moved_back",
+                "assignment_ended",
+                name="eventflag",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("crew_id", sa.Uuid(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["crew_id"], ["users.id"], name=op.f("fk_visit_events_crew_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_visit_events_visit_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_visit_events")),
+    )
+    op.create_index(op.f("ix_visit_events_visit_id"), "visit_events", ["visit_id"], unique=False)
+    op.create_table(
+        "visit_status_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "en_route",
+                "on_site",
+                "paused",
+                "finished",
+                "approved",
+                "revision_requested",
+                "cancelled",
+                name="visitstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["visit_id"],
+            ["visits.id"],
+            name=op.f("fk_visit_status_changes_visit_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_visit_status_changes")),
+    )
+    op.create_index(
+        op.f("ix_visit_status_changes_visit_id"), "visit_status_changes", ["visit_id"], unique=False
+    )
+    op.create_table(
+        "transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_method_id", sa.Uuid(), nullable=True),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "failed",
+                "refunded",
+                name="transactionstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoices.id"], name=op.f("fk_transactions_invoice_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_method_id"],
+            ["payment_methods.id"],
+            name=op.f("fk_transactions_payment_method_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transactions")),
+    )
+    op.create_index(
+        op.f("ix_transactions_invoice_id"), "transactions", ["invoice_id"], unique=False
+    )
+    op.create_index(
+        "uq_transactions_unfailed",
+        "transactions",
+        ["invoice_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending', 'succeeded')"),
+    )

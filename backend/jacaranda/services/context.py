@@ -1,0 +1,64 @@
+"""What a service function receives: the transaction, the current time and the caller."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass, field
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Text, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from jacaranda.core.database import Database
+from jacaranda.core.localization import Locale
+from jacaranda.core.settings import Settings
+from jacaranda.gateways import Gateways
+from jacaranda.models.users import Role
+
+EVENT_CHANNEL = "jacaranda_events"
+
+
+@dataclass(frozen=True)
+class Actor:
+    """The authenticated user."""
+
+    id: UUID
+    role: Role
+    locale: Locale
+    token_id: UUID | None = None
+
+
+@dataclass
+class Context:
+    runtime: "Runtime"
+    session: AsyncSession
+    now: datetime
+    outbox_message_ids: list[UUID] = field(default_factory=list)
+    event_payloads: list[str] = field(default_factory=list)
+
+
+@dataclass(frozen=True)
+class Runtime:
+    """The dependencies that live as long as the process."""
+
+    settings: Settings
+    gateways: Gateways
+    database: Database
+
+    @asynccontextmanager
+    async def open_transaction(self) -> AsyncIterator[Context]:
+        """Commit on exit, or roll back on an exception. The first statement takes a connection."""
+        async with self.database.create_session() as session:
+            context = Context(self, session, self.gateways.clock.get_current_time())
+            yield context
+            if context.event_payloads:
+                payloads = func.unnest(literal(context.event_payloads, ARRAY(Text)))
+                await session.execute(select(func.pg_notify(EVENT_CHANNEL, payloads)))
+            await session.commit()
+
+    @asynccontextmanager
+    async def open_autocommit(self) -> AsyncIterator[Context]:
+        """For reads, and for a single statement that must outlive the caller's transaction."""
+        async with self.database.create_autocommit_session() as session:
+            yield Context(self, session, self.gateways.clock.get_current_time())

@@ -1,0 +1,119 @@
+"""Reads of service requests."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from jacaranda.core.errors import NotFoundError
+from jacaranda.core.pagination import PageQuery, fetch_page
+from jacaranda.models.professionals import Professional
+from jacaranda.models.properties import Property
+from jacaranda.models.quotes import QuoteStatus
+from jacaranda.models.requests import RequestStatus, RequestStatusChange, ServiceRequest
+from jacaranda.models.threads import ChatThread
+from jacaranda.models.users import Role, User
+from jacaranda.models.visits import Visit
+from jacaranda.schemas.base import Page, get_record_fields
+from jacaranda.schemas.quotes import QuoteResponse
+from jacaranda.schemas.requests import RequestAction, RequestDetail, RequestSummary
+from jacaranda.schemas.visits import VisitAction, VisitDetail
+from jacaranda.services.approvals import MIN_CLOSABLE_REVISION_COUNT
+from jacaranda.services.context import Actor, Context
+from jacaranda.services.quotes import build_quote_response, find_latest_quote
+from jacaranda.services.requests import is_cancellable
+from jacaranda.services.scopes import build_request_scope
+from jacaranda.services.visit_views import find_visit_details
+
+_SELECT_SUMMARIES = select(
+    ServiceRequest.id,
+    ServiceRequest.property_id,
+    Property.name.label("property_name"),
+    ServiceRequest.description,
+    ServiceRequest.photo_keys,
+    ServiceRequest.category,
+    ServiceRequest.urgency,
+    ServiceRequest.status,
+    ServiceRequest.created_at,
+).join(Property)
+
+
+async def list_requests(
+    context: Context,
+    actor: Actor,
+    page: PageQuery,
+    statuses: Sequence[RequestStatus],
+    owner_id: UUID | None,
+) -> Page[RequestSummary]:
+    statement = _SELECT_SUMMARIES.where(build_request_scope(actor))
+    if statuses:
+        statement = statement.where(ServiceRequest.status.in_(statuses))
+    if owner_id:
+        statement = statement.where(ServiceRequest.owner_id == owner_id)
+    rows, next_cursor = await fetch_page(context.session, statement, page, [ServiceRequest.id])
+    return Page(items=[RequestSummary.model_validate(row) for row in rows], next_cursor=next_cursor)
+
+
+def _list_allowed_actions(
+    actor: Actor,
+    request: ServiceRequest,
+    quote: QuoteResponse | None,
+    visits: Sequence[VisitDetail],
+) -> list[RequestAction]:
+    is_quoted = request.status is RequestStatus.QUOTED
+    is_quote_open = is_quoted and quote is not None and quote.status is QuoteStatus.SENT
+    needs_follow_up = any(VisitAction.BOOK_FOLLOW_UP in visit.allowed_actions for visit in visits)
+    if actor.role is Role.OWNER:
+        conditions = {
+            RequestAction.ACCEPT_QUOTE: is_quote_open,
+            RequestAction.DECLINE_QUOTE: is_quote_open,
+            RequestAction.REQUEST_NEW_QUOTE: is_quoted and not is_quote_open,
+        }
+    else:
+        conditions = {
+            RequestAction.SEND_QUOTE: is_quoted or request.status is RequestStatus.SUBMITTED,
+            RequestAction.SCHEDULE_VISIT: needs_follow_up
+            or request.status is RequestStatus.ACCEPTED,
+            RequestAction.CLOSE: needs_follow_up
+            and request.revision_count >= MIN_CLOSABLE_REVISION_COUNT,
+        }
+    conditions[RequestAction.CANCEL] = is_cancellable(request)
+    return [action for action, is_allowed in conditions.items() if is_allowed]
+
+
+async def get_request_detail(context: Context, actor: Actor, request_id: UUID) -> RequestDetail:
+    result = await context.session.execute(
+        select(ServiceRequest, User.name, ChatThread.id, Professional)
+        .join(User, User.id == ServiceRequest.owner_id)
+        .join(ChatThread, ChatThread.request_id == ServiceRequest.id)
+        .outerjoin(Professional, Professional.id == ServiceRequest.preferred_pro_id)
+        .where(ServiceRequest.id == request_id, build_request_scope(actor))
+    )
+    row = result.first()
+    if row is None:
+        raise NotFoundError("ServiceRequest", request_id)
+    request, owner_name, thread_id, preferred_professional = row
+    latest_quote = await find_latest_quote(context, request_id)
+    quote = build_quote_response(context, actor, latest_quote) if latest_quote else None
+    visits = []
+    if quote and quote.status is QuoteStatus.ACCEPTED:
+        visits = await find_visit_details(context, actor, Visit.request_id == request_id)
+    status_history = await context.session.scalars(
+        select(RequestStatusChange)
+        .filter_by(request_id=request_id)
+        .order_by(RequestStatusChange.at, RequestStatusChange.id)
+    )
+    return RequestDetail.model_validate(
+        get_record_fields(RequestDetail, request)
+        | {
+            "property_name": request.property.name,
+            "owner_name": owner_name,
+            "thread_id": thread_id,
+            "preferred_professional": preferred_professional,
+            "quote": quote,
+            "visits": visits,
+            "status_history": status_history.all(),
+            "invoice": next((visit.invoice for visit in visits if visit.invoice), None),
+            "allowed_actions": _list_allowed_actions(actor, request, quote, visits),
+        }
+    )
