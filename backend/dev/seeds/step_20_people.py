@@ -1,4 +1,4 @@
-from dev.logins import CARMEN, JAVIER, KARIN, LOGINS, MATEO, OLIVER
+from dev.logins import ANNEKE, CARMEN, JAVIER, KARIN, LOGINS, MATEO, OLIVER, OTHER_OWNERS, STEFAN
 from dev.seed import Seeder
 from jacaranda.core.security import hash_password
 from jacaranda.models.payments import PaymentMethod, PaymentMethodKind
@@ -13,22 +13,16 @@ PROFESSIONALS = {
         "categories": ["pool", "plumbing", "inspection"],
         "languages": ["es", "en"],
         "bio": "Pool and plumbing technician from Mijas, with 14 years on pumps and leaks.",
-        "rating_sum": 186,
-        "rating_count": 38,
     },
     CARMEN: {
         "categories": ["garden", "cleaning", "inspection"],
         "languages": ["es", "en", "fr"],
         "bio": "Looks after Mediterranean gardens, and gets homes ready before their owners land.",
-        "rating_sum": 130,
-        "rating_count": 27,
     },
     JAVIER: {
         "categories": ["electrical", "handyman", "other"],
         "languages": ["es", "de"],
         "bio": "Licensed electrician for air conditioning, fuse boards, blinds and locks.",
-        "rating_sum": 98,
-        "rating_count": 21,
     },
 }
 VILLA_APPLIANCES = [
@@ -47,12 +41,14 @@ PROPERTIES = [
     (KARIN, "Ático del Mar", "Paseo Marítimo 41, 29640 Fuengirola", "penthouse", (36.539, -4.621)),
     (OLIVER, "Casa Lucía", "Calle Terraza 18, 29680 Estepona", "townhouse", (36.4276, -5.1459)),
     (OLIVER, "El Olivar", "Camino de Camoján 3, 29602 Marbella", "villa", (36.5221, -4.9012)),
+    (ANNEKE, "Finca Almendro", "Camino de Coín 22, 29100 Coín", "villa", (36.6587, -4.7562)),
+    (STEFAN, "Mirador Azul", "Calle Bulto 9, 29620 Torremolinos", "apartment", (36.6203, -4.4998)),
 ]
 
 
 async def insert_records(seeder: Seeder) -> None:
     async with seeder.open_transaction(days_ago=60) as context:
-        for login in LOGINS:
+        for login in [*LOGINS, *OTHER_OWNERS]:
             password_hash = await hash_password(seeder.runtime.settings, login.password)
             user = await insert_user(
                 context,
@@ -65,17 +61,18 @@ async def insert_records(seeder: Seeder) -> None:
             seeder.actors[login] = Actor(user.id, user.role, user.locale)
 
         for login, profile in PROFESSIONALS.items():
-            context.session.add(
-                Professional(user_id=seeder.actors[login].id, vetted=True, **profile)
-            )
-        context.session.add(
+            professional = Professional(user_id=seeder.actors[login].id, vetted=True, **profile)
+            context.session.add(professional)
+            seeder.professional_ids[login] = professional.id
+        context.session.add_all(
             PaymentMethod(
-                owner_id=seeder.actors[KARIN].id,
+                owner_id=seeder.actors[login].id,
                 kind=PaymentMethodKind.CARD,
                 label="Visa •••• 4242",
                 is_default=True,
-                provider_ref="card_karin",
+                provider_ref=f"card_{login.email.partition('@')[0]}",
             )
+            for login in (KARIN, *OTHER_OWNERS)
         )
         for login, name, address, property_type, (lat, lng) in PROPERTIES:
             is_villa = property_type == "villa"
@@ -84,4 +81,5 @@ async def insert_records(seeder: Seeder) -> None:
                 | {"systems": ["air_conditioning", *(["pool", "irrigation"] if is_villa else [])]}
                 | {"appliances": VILLA_APPLIANCES if is_villa else []}
             )
+            seeder.property_owners[name] = seeder.actors[login]
             seeder.property_ids[name] = await create_property(context, seeder.actors[login], form)

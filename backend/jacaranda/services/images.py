@@ -38,8 +38,11 @@ def _decode_upright(content: bytes) -> Image.Image:
     if image.width * image.height > MAX_IMAGE_PIXELS:
         raise Image.DecompressionBombError
     image.thumbnail((PHOTO_EDGE_PIXELS, PHOTO_EDGE_PIXELS))
-    upright = ImageOps.exif_transpose(image).convert("RGBA")
-    return Image.alpha_composite(Image.new("RGBA", upright.size, "white"), upright).convert("RGB")
+    upright = ImageOps.exif_transpose(image)
+    if upright.has_transparency_data:
+        background = Image.new("RGBA", upright.size, "white")
+        upright = Image.alpha_composite(background, upright.convert("RGBA"))
+    return upright.convert("RGB")
 
 
 def render_image(content: bytes) -> RenderedImage:
