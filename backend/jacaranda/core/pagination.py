@@ -3,11 +3,12 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from functools import cache
 from types import GenericAlias
-from typing import Any
+from typing import Annotated, Any
 
-from pydantic import TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import ColumnElement, Row, Select, literal, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -16,6 +17,16 @@ from sqlalchemy.orm import QueryableAttribute
 from jacaranda.core.errors import InvalidInputError
 
 SortColumn = ColumnElement[Any] | QueryableAttribute[Any]
+
+# An edited cursor could hold values that PostgreSQL refuses.
+_STORABLE_TYPES: dict[type, object] = {
+    str: Annotated[str, Field(pattern=r"^[^\x00]*$")],
+    int: Annotated[int, Field(gt=-(2**31), lt=2**31)],
+    datetime: Annotated[
+        AwareDatetime,
+        Field(gt=datetime(1000, 1, 1, tzinfo=UTC), lt=datetime(9000, 1, 1, tzinfo=UTC)),
+    ],
+}
 
 
 @dataclass(frozen=True)
@@ -30,7 +41,8 @@ def _get_type_adapter(annotation: Any) -> TypeAdapter[Any]:
 
 
 def _decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> ColumnElement[Any]:
-    value_types = tuple(column.type.python_type for column in sort_columns)
+    python_types = [column.type.python_type for column in sort_columns]
+    value_types = tuple(_STORABLE_TYPES.get(each, each) for each in python_types)
     adapter = _get_type_adapter(GenericAlias(tuple, value_types))
     try:
         values = adapter.validate_json(urlsafe_b64decode(cursor))

@@ -2,10 +2,11 @@
 
 import logging
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import ColumnElement, delete, select, true, update
 
 from jacaranda.jobs.registry import load_jobs
 from jacaranda.models.outbox import OutboxMessage
@@ -20,12 +21,14 @@ CLAIM_TIMEOUT = timedelta(minutes=5)
 logger = logging.getLogger(__name__)
 
 
-async def _claim_message(runtime: Runtime, ids: Sequence[UUID] | None) -> OutboxMessage | None:
+async def _claim_message(runtime: Runtime, condition: ColumnElement[bool]) -> OutboxMessage | None:
     async with runtime.open_autocommit() as context:
         due_id = select(OutboxMessage.id).where(OutboxMessage.next_attempt_at <= context.now)
-        if ids is not None:
-            due_id = due_id.where(OutboxMessage.id.in_(ids))
-        due_id = due_id.order_by(OutboxMessage.next_attempt_at, OutboxMessage.id).limit(1)
+        due_id = (
+            due_id.where(condition)
+            .order_by(OutboxMessage.next_attempt_at, OutboxMessage.id)
+            .limit(1)
+        )
         message: OutboxMessage | None = await context.session.scalar(
             update(OutboxMessage)
             .where(OutboxMessage.id == due_id.with_for_update(skip_locked=True).scalar_subquery())
@@ -65,6 +68,13 @@ async def _deliver_message(runtime: Runtime, message: OutboxMessage) -> None:
 
 
 async def dispatch_outbox(runtime: Runtime, ids: Sequence[UUID] | None = None) -> None:
-    """Deliver the due messages among `ids`, or all due messages."""
-    while message := await _claim_message(runtime, ids):
-        await _deliver_message(runtime, message)
+    """Deliver all due messages, or those in `ids` and the ones that their handlers enqueue."""
+    if ids is None:
+        while message := await _claim_message(runtime, true()):
+            await _deliver_message(runtime, message)
+        return
+    pending_ids = list(ids)
+    runtime = replace(runtime, committed_message_ids=pending_ids)
+    while pending_ids:
+        if message := await _claim_message(runtime, OutboxMessage.id == pending_ids.pop(0)):
+            await _deliver_message(runtime, message)

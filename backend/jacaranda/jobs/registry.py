@@ -12,6 +12,7 @@ from jacaranda.services.context import Context, Runtime
 # that it holds no connection during a gateway call.
 OutboxHandler = Callable[[Runtime, UUID], Awaitable[None]]
 # Does one unit of due work in the given transaction, and returns whether to be called again.
+# It selects its record with `find_due_record`.
 DueJob = Callable[[Context], Awaitable[bool]]
 
 

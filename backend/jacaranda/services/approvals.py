@@ -1,9 +1,10 @@
 """The owner's verdict on finished work, and what follows from it."""
 
+from datetime import date
 from textwrap import shorten
 from uuid import UUID
 
-from sqlalchemy import select, true
+from sqlalchemy import func, select, true
 
 from jacaranda.core.clock import get_business_date
 from jacaranda.core.localization import translate_text
@@ -12,12 +13,13 @@ from jacaranda.models.plans import Plan
 from jacaranda.models.quotes import Quote, QuoteStatus
 from jacaranda.models.requests import RequestStatus, ServiceRequest
 from jacaranda.models.users import User
-from jacaranda.models.visit_evidence import VisitEvent, VisitEventType
-from jacaranda.models.visits import Visit, VisitStatus
+from jacaranda.models.visit_evidence import EventFlag, VisitEvent, VisitEventType
+from jacaranda.models.visits import Visit, VisitStatus, VisitStatusChange
 from jacaranda.schemas.requests import RequestClosureInput
 from jacaranda.schemas.visits import ApprovalInput
 from jacaranda.services import job_notifications as notifications
 from jacaranda.services.context import Actor, Context
+from jacaranda.services.due_records import find_due_record
 from jacaranda.services.invoices import issue_invoice
 from jacaranda.services.job_notifications import notify_visit_crew, notify_visit_owner
 from jacaranda.services.notifications import notify_user
@@ -47,15 +49,22 @@ async def _get_visit_lines(context: Context, visit: Visit) -> list[PricedLine]:
     return get_billable_lines(quotes.one())
 
 
+async def _get_service_date(context: Context, visit: Visit) -> date:
+    """Return the day on which Finish was captured, or received if the phone's clock was wrong."""
+    booked_at = select(func.min(VisitStatusChange.at)).filter_by(visit_id=visit.id)
+    result = await context.session.execute(
+        select(VisitEvent, booked_at.scalar_subquery())
+        .filter_by(visit_id=visit.id, type=VisitEventType.FINISH)
+        .where(VisitEvent.flag.is_distinct_from(EventFlag.ASSIGNMENT_ENDED))
+    )
+    finish, earliest_time = result.one()
+    is_plausible = finish.flag is None and earliest_time <= finish.at <= finish.received_at
+    return get_business_date(finish.at if is_plausible else finish.received_at)
+
+
 async def _log_and_invoice(context: Context, visit: Visit, request: ServiceRequest | None) -> None:
     owner = await context.session.get_one(User, visit.owner_id)
-    finish_event = await context.session.scalar(
-        select(VisitEvent).filter_by(visit_id=visit.id, type=VisitEventType.FINISH, flag=None)
-    )
-    # The capture time counts, unless the phone's clock put it outside the possible period.
-    service_date = get_business_date(visit.scheduled_at)
-    if finish_event:
-        service_date = get_business_date(min(finish_event.at, finish_event.received_at))
+    service_date = await _get_service_date(context, visit)
     category_name = translate_text(owner.locale, f"catalogue.visit_titles.{visit.category}")
     title = shorten(request.description, MAX_LOG_TITLE_LENGTH, placeholder="") if request else ""
     context.session.add(
@@ -102,14 +111,14 @@ async def approve_visit(
 
 async def auto_approve_next_visit(context: Context) -> bool:
     """Approve one visit whose approval period has ended. Return False when none is due."""
-    visit_id = await context.session.scalar(
-        select(Visit.id)
-        .where(Visit.status == VisitStatus.FINISHED, Visit.approval_due_at <= context.now)
-        .limit(1)
+    statement = select(Visit).where(
+        Visit.status == VisitStatus.FINISHED, Visit.approval_due_at <= context.now
     )
-    if visit_id is None:
+    # The request's lock must precede the visit's.
+    due_visit = await find_due_record(context, Visit, statement, lock=False)
+    if due_visit is None:
         return False
-    visit, request = await lock_visit(context, visit_id, true())
+    visit, request = await lock_visit(context, due_visit.id, true())
     if visit.status is VisitStatus.FINISHED:
         await complete_visit(context, visit, request)
         notify_visit_owner(context, visit, notifications.WORK_AUTO_APPROVED)
@@ -148,7 +157,14 @@ async def close_request(
     if form.issue_invoice:
         visit.needs_follow_up = False
         change_request_status(context, request, RequestStatus.COMPLETED)
-        await _log_and_invoice(context, visit, request)
+        # `visit` may be a follow-up that its crew abandoned, which has no service date.
+        revised_visits = await context.session.scalars(
+            select(Visit)
+            .filter_by(request_id=request_id, status=VisitStatus.REVISION_REQUESTED)
+            .order_by(Visit.id.desc())
+            .limit(1)
+        )
+        await _log_and_invoice(context, revised_visits.one(), request)
     else:
         await withdraw_request(context, request)
     kind, property_name = notifications.REQUEST_CLOSED, request.property.name

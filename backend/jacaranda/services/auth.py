@@ -60,6 +60,12 @@ async def _find_active_user(context: Context, email: str) -> User | None:
     return await context.session.scalar(select(User).filter_by(email=email, is_active=True))
 
 
+async def _lock_password(context: Context, user: User) -> bool:
+    """Return False if the password changed during its check, which has to end every sign-in."""
+    statement = select(User.id).filter_by(id=user.id, password_hash=user.password_hash)
+    return await context.session.scalar(statement.with_for_update(read=True)) is not None
+
+
 async def sign_in_user(context: Context, form: SignInInput) -> SessionResponse:
     runtime, attempt_subject = context.runtime, f"sign_in:{form.email}"
     await record_auth_attempt(runtime, attempt_subject, runtime.settings.auth_attempts_per_account)
@@ -69,7 +75,9 @@ async def sign_in_user(context: Context, form: SignInInput) -> SessionResponse:
     if user is None or user.password_hash is None:
         # Spend the same time as for a known address.
         await hash_password(runtime.settings, form.password)
-    elif await verify_password(form.password, user.password_hash):
+    elif await verify_password(form.password, user.password_hash) and await _lock_password(
+        context, user
+    ):
         await clear_auth_attempts(context, attempt_subject)
         return _start_session(context, user)
     raise UnauthenticatedError("invalid_credentials", "email and password match no account")

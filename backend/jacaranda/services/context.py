@@ -1,6 +1,6 @@
 """What a service function receives: the transaction, the current time and the caller."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -36,6 +36,9 @@ class Context:
     now: datetime
     outbox_message_ids: list[UUID] = field(default_factory=list)
     event_payloads: list[str] = field(default_factory=list)
+    # For a due job: the records to skip, and the one that this transaction works on.
+    failed_record_ids: Sequence[UUID] = ()
+    due_record_id: UUID | None = None
 
 
 @dataclass(frozen=True)
@@ -45,6 +48,8 @@ class Runtime:
     settings: Settings
     gateways: Gateways
     database: Database
+    # When set, receives the id of each outbox message that a transaction commits.
+    committed_message_ids: list[UUID] | None = None
 
     @asynccontextmanager
     async def open_transaction(self) -> AsyncIterator[Context]:
@@ -56,6 +61,8 @@ class Runtime:
                 payloads = func.unnest(literal(context.event_payloads, ARRAY(Text)))
                 await session.execute(select(func.pg_notify(EVENT_CHANNEL, payloads)))
             await session.commit()
+        if self.committed_message_ids is not None:
+            self.committed_message_ids.extend(context.outbox_message_ids)
 
     @asynccontextmanager
     async def open_autocommit(self) -> AsyncIterator[Context]:

@@ -15,6 +15,7 @@ from jacaranda.schemas.quotes import QuoteInput, QuoteResponse
 from jacaranda.services import job_notifications, pricing
 from jacaranda.services.catalogue import get_callout_line
 from jacaranda.services.context import Actor, Context
+from jacaranda.services.due_records import find_due_record
 from jacaranda.services.events import publish_invalidation
 from jacaranda.services.invoices import check_billing_details
 from jacaranda.services.notifications import notify_user
@@ -143,6 +144,8 @@ async def _lock_open_quote(
     if get_quote_status(quote, context.now) is QuoteStatus.EXPIRED:
         detail = f"quote_id={quote_id} was replaced, or expired at {quote.expires_at.isoformat()}"
         raise ConflictError("quote_expired", detail)
+    if quote.status is not QuoteStatus.SENT:
+        raise build_state_error(request, f"answer quote_id={quote_id} with status={quote.status}")
     return quote, request
 
 
@@ -174,10 +177,8 @@ async def request_new_quote(context: Context, owner: Actor, request_id: UUID) ->
 async def expire_next_quote(context: Context) -> bool:
     """Record the expiry of one lapsed quote. Return False when none is due."""
     is_lapsed = (Quote.status == QuoteStatus.SENT) & (Quote.expires_at <= context.now)
-    statement = select(ServiceRequest).join(Quote).where(is_lapsed).limit(1)
-    request = await context.session.scalar(
-        add_row_lock(statement, ServiceRequest, skip_locked=True)
-    )
+    statement = select(ServiceRequest).join(Quote).where(is_lapsed)
+    request = await find_due_record(context, ServiceRequest, statement)
     if request is None:
         return False
     # The quote may have changed between the statement's snapshot and the lock.
