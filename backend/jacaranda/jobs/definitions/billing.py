@@ -1,4 +1,18 @@
 from jacaranda.jobs.registry import Jobs
-from jacaranda.services import payments
+from jacaranda.services import (
+    bank_imports,
+    card_charges,
+    invoice_files,
+    invoice_reminders,
+    payment_methods,
+    transactions,
+)
 
-JOBS = Jobs(outbox_handlers={payments.CHARGE_CARD: payments.charge_card})
+JOBS = Jobs(
+    outbox_handlers={
+        card_charges.CHARGE_CARD: card_charges.process_card_transaction,
+        invoice_files.STORE_INVOICE_PDF: invoice_files.store_invoice_pdf,
+        transactions.RELEASE_PAYMENT_METHOD: payment_methods.release_payment_method,
+    },
+    due_jobs=[invoice_reminders.send_next_reminder, bank_imports.delete_expired_imports],
+)

@@ -23,6 +23,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "bank_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("settled_count", sa.Integer(), nullable=False),
+        sa.Column("failed_count", sa.Integer(), nullable=False),
+        sa.Column("unchanged_count", sa.Integer(), nullable=False),
+        sa.Column("unmatched_count", sa.Integer(), nullable=False),
+        sa.Column("unmatched_rows", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_imports")),
+    )
+    op.create_index(
+        op.f("ix_bank_imports_created_at"), "bank_imports", ["created_at"], unique=False
+    )
+    op.create_table(
         "invoice_counters",
         sa.Column(
             "series",
@@ -114,6 +129,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_price_items")),
         sa.UniqueConstraint("code", name=op.f("uq_price_items_code")),
         sa.UniqueConstraint("usage", name=op.f("uq_price_items_usage")),
+    )
+    op.create_table(
+        "sepa_batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Text(), nullable=False),
+        sa.Column("encrypted_content", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sepa_batches")),
+        sa.UniqueConstraint("message_id", name=op.f("uq_sepa_batches_message_id")),
     )
     op.create_table(
         "users",
@@ -224,6 +248,8 @@ def upgrade() -> None:
         sa.Column("label", sa.Text(), nullable=False),
         sa.Column("is_default", sa.Boolean(), nullable=False),
         sa.Column("provider_ref", sa.Text(), nullable=False),
+        sa.Column("is_disabled", sa.Boolean(), nullable=False),
+        sa.Column("is_removed", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["owner_id"],
             ["users.id"],
@@ -370,6 +396,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_appliances_property_id"), "appliances", ["property_id"], unique=False)
     op.create_table(
+        "card_setups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("setup_ref", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("payment_method_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_card_setups_owner_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_method_id"],
+            ["payment_methods.id"],
+            name=op.f("fk_card_setups_payment_method_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_card_setups")),
+    )
+    op.create_index(op.f("ix_card_setups_owner_id"), "card_setups", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_card_setups_payment_method_id"), "card_setups", ["payment_method_id"], unique=False
+    )
+    op.create_table(
         "key_holdings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("property_id", sa.Uuid(), nullable=True),
@@ -448,6 +496,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_plans_owner_id"), "plans", ["owner_id"], unique=False)
     op.create_index(op.f("ix_plans_property_id"), "plans", ["property_id"], unique=False)
+    op.create_table(
+        "sepa_mandates",
+        sa.Column("payment_method_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_iban", sa.LargeBinary(), nullable=False),
+        sa.Column("bic", sa.Text(), nullable=True),
+        sa.Column("holder_name", sa.Text(), nullable=False),
+        sa.Column(
+            "address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payment_method_id"],
+            ["payment_methods.id"],
+            name=op.f("fk_sepa_mandates_payment_method_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("payment_method_id", name=op.f("pk_sepa_mandates")),
+    )
     op.create_table(
         "service_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -902,6 +968,7 @@ def upgrade() -> None:
         sa.Column("visit_id", sa.Uuid(), nullable=True),
         sa.Column("plan_id", sa.Uuid(), nullable=True),
         sa.Column("key_holding_id", sa.Uuid(), nullable=True),
+        sa.Column("corrected_invoice_id", sa.Uuid(), nullable=True),
         sa.Column(
             "series",
             sa.Enum("F", "S", "R", name="invoiceseries", native_enum=False, length=40),
@@ -927,11 +994,25 @@ def upgrade() -> None:
         sa.Column("vat_cents", sa.Integer(), nullable=False),
         sa.Column("service_date", sa.Date(), nullable=False),
         sa.Column(
+            "correction", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "announced_payment",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
             "status",
             sa.Enum("open", "paid", "failed", name="invoicestatus", native_enum=False, length=40),
             nullable=False,
         ),
-        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("credited_cents", sa.Integer(), nullable=False),
+        sa.Column("deducted_cents", sa.Integer(), nullable=False),
+        sa.Column("next_reminder_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["corrected_invoice_id"], ["invoices.id"], name=op.f("fk_invoices_corrected_invoice_id")
+        ),
         sa.ForeignKeyConstraint(
             ["key_holding_id"],
             ["key_holdings.id"],
@@ -961,7 +1042,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("request_id", name=op.f("uq_invoices_request_id")),
         sa.UniqueConstraint("visit_id", name=op.f("uq_invoices_visit_id")),
     )
-    op.create_index(op.f("ix_invoices_owner_id_id"), "invoices", ["owner_id", "id"], unique=False)
+    op.create_index(
+        op.f("ix_invoices_corrected_invoice_id"), "invoices", ["corrected_invoice_id"], unique=False
+    )
+    op.create_index(op.f("ix_invoices_issued_at_id"), "invoices", ["issued_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_invoices_next_reminder_at"), "invoices", ["next_reminder_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_invoices_owner_id_issued_at_id"),
+        "invoices",
+        ["owner_id", "issued_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_invoices_plan_id"), "invoices", ["plan_id"], unique=False)
     op.create_index(
         op.f("ix_invoices_status_issued_at"), "invoices", ["status", "issued_at"], unique=False
     )
@@ -1155,7 +1249,16 @@ def upgrade() -> None:
         "transactions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
         sa.Column("payment_method_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "card", "sepa", "transfer", name="transactionkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("method_label", sa.Text(), nullable=True),
         sa.Column("amount_cents", sa.Integer(), nullable=False),
         sa.Column(
             "status",
@@ -1170,9 +1273,18 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("failure_code", sa.Text(), nullable=True),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("debit_date", sa.Date(), nullable=True),
+        sa.Column("sepa_batch_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_group_id", sa.Text(), nullable=True),
+        sa.Column("refunded_transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("bank_reference", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["invoice_id"], ["invoices.id"], name=op.f("fk_transactions_invoice_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_transactions_owner_id"), ondelete="SET NULL"
         ),
         sa.ForeignKeyConstraint(
             ["payment_method_id"],
@@ -1180,15 +1292,43 @@ def upgrade() -> None:
             name=op.f("fk_transactions_payment_method_id"),
             ondelete="SET NULL",
         ),
+        sa.ForeignKeyConstraint(
+            ["sepa_batch_id"], ["sepa_batches.id"], name=op.f("fk_transactions_sepa_batch_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_transactions")),
     )
+    op.create_index(op.f("ix_transactions_at_id"), "transactions", ["at", "id"], unique=False)
     op.create_index(
         op.f("ix_transactions_invoice_id"), "transactions", ["invoice_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_transactions_owner_id_at_id"),
+        "transactions",
+        ["owner_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_transactions_payment_group_id"), "transactions", ["payment_group_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_transactions_payment_method_id"),
+        "transactions",
+        ["payment_method_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_transactions_sepa_batch_id_at_id"),
+        "transactions",
+        ["sepa_batch_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_transactions_status_kind"), "transactions", ["status", "kind"], unique=False
     )
     op.create_index(
         "uq_transactions_unfailed",
         "transactions",
         ["invoice_id"],
         unique=True,
-        postgresql_where=sa.text("status IN ('pending', 'succeeded')"),
+        postgresql_where=sa.text("status <> 'failed'"),
     )

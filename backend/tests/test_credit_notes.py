@@ -1,0 +1,125 @@
+import asyncio
+
+from hypothesis import given
+from hypothesis import strategies as st
+
+from jacaranda.gateways.payment import ChargeOutcome
+from jacaranda.services.credit_notes import build_credit_lines
+from jacaranda.services.pricing import calculate_total_cents, calculate_vat_cents
+from tests.support.billing import (
+    LINE_LISTS,
+    create_batched_invoice,
+    create_card_invoice,
+    create_debit_invoice,
+    create_invoice,
+)
+from tests.support.harness import read_body, read_error
+from tests.support.pdf import extract_pdf_text
+
+
+async def fetch_state(invoice, credit_note):
+    return read_body(await invoice.agent.get(f"/invoices/{credit_note['id']}"))["paymentState"]
+
+
+def list_refunded_amounts(harness):
+    return [refund.amount_cents for refund in harness.fakes.payment.refunds.values()]
+
+
+async def test_full_credit_note_mirrors_the_invoice_in_its_own_series(harness):
+    invoice = await create_card_invoice(harness)
+
+    note = read_body(await invoice.post_credit_note())
+
+    assert (note["number"], note["totalCents"], note["vatCents"]) == ("R2027-00001", -11500, -1996)
+
+
+async def test_credit_note_pdf_cites_the_original(harness):
+    invoice = await create_card_invoice(harness)
+    note = read_body(await invoice.post_credit_note())
+
+    response = await invoice.owner.get(f"/invoices/{note['id']}/pdf")
+
+    assert "Corrects invoice S2027-00001 of 11 January 2027" in extract_pdf_text(response.content)
+
+
+async def test_credit_note_refunds_a_card_through_the_gateway(harness):
+    invoice = await create_card_invoice(harness)
+
+    note = read_body(await invoice.post_credit_note(3500))
+
+    assert (await fetch_state(invoice, note), list_refunded_amounts(harness)) == (
+        "refunded",
+        [3500],
+    )
+
+
+async def test_declined_card_refund_is_left_for_a_transfer(harness):
+    invoice = await create_card_invoice(harness)
+    harness.fakes.payment.outcome = ChargeOutcome.DECLINED
+
+    note = read_body(await invoice.post_credit_note())
+
+    assert await fetch_state(invoice, note) == "refund_due"
+
+
+async def test_refund_of_a_transfer_is_settled_by_recording_a_transfer(harness):
+    invoice = await create_invoice(harness)
+    read_body(await invoice.post_transfer())
+    note = read_body(await invoice.post_credit_note())
+
+    path = f"/invoices/{note['id']}/bank-transfer"
+    [refund] = read_body(await invoice.agent.post(path, {"bookedOn": "2027-01-11"}))["transactions"]
+
+    assert (refund["status"], refund["amountCents"]) == ("refunded", -11500)
+
+
+async def test_full_credit_note_closes_an_unpaid_invoice_without_a_refund(harness):
+    invoice = await create_invoice(harness)
+
+    note = read_body(await invoice.post_credit_note())
+
+    assert (await invoice.fetch_state(), note["paymentState"]) == ("credited", "deducted")
+
+
+async def test_partial_credit_note_lowers_an_unbatched_debit(harness):
+    invoice = await create_debit_invoice(harness)
+
+    read_body(await invoice.post_credit_note(3500))
+
+    assert read_body(await invoice.agent.get("/sepa-debits"))["totalCents"] == 8000
+
+
+async def test_credit_note_returns_409_while_the_bank_has_the_debit(harness):
+    invoice, _ = await create_batched_invoice(harness)
+
+    assert read_error(await invoice.post_credit_note()) == (409, "payment_in_progress")
+
+
+async def test_concurrent_credit_notes_never_exceed_the_invoice(harness):
+    invoice = await create_card_invoice(harness)
+
+    await asyncio.gather(*(invoice.post_credit_note(5000) for _ in range(4)))
+
+    assert list_refunded_amounts(harness) == [5000, 5000]
+
+
+@given(LINE_LISTS)
+def test_full_credit_negates_the_vat(lines):
+    credit_lines = build_credit_lines(lines, [], calculate_total_cents(lines))
+
+    assert calculate_vat_cents(credit_lines) == -calculate_vat_cents(lines)
+
+
+@given(LINE_LISTS, st.data())
+def test_partial_credits_total_their_amount_and_never_exceed_a_rate(lines, data):
+    credited_lines = []
+    for _ in range(3):
+        if remaining_cents := calculate_total_cents(lines + credited_lines):
+            amount_cents = data.draw(st.integers(1, remaining_cents))
+            credit_lines = build_credit_lines(lines, credited_lines, amount_cents)
+            assert calculate_total_cents(credit_lines) == -amount_cents
+            credited_lines += credit_lines
+
+    for rate in {line.vat_rate for line in lines}:
+        rate_lines = [line for line in lines + credited_lines if line.vat_rate == rate]
+        assert calculate_total_cents(rate_lines) >= 0
