@@ -78,7 +78,7 @@ def build_paragraph(text: str, style: ParagraphStyle = BODY) -> Paragraph:
 
 
 def build_table(
-    rows: Sequence[Sequence[Any]], column_fractions: Sequence[float], *, has_header: bool = True
+    rows: Sequence[list[Any]], column_fractions: Sequence[float], *, has_header: bool = True
 ) -> Table:
     """Return a ruled, full-width table. A header row is tinted and repeats on every page."""
     commands: list[tuple[Any, ...]] = [
