@@ -43,5 +43,8 @@ class Plan(Record):
     status: Mapped[PlanStatus]
     # The usual crew, which is whoever support assigned first.
     crew_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
-    next_visit_at: Mapped[datetime | None]
+    # The first occurrence that has no visit yet. Set only while `status` is active.
+    next_occurrence_at: Mapped[datetime | None] = mapped_column(index=True)
+    # When support paused the plan for unpaid invoices.
+    suspended_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
