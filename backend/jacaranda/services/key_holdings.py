@@ -139,7 +139,8 @@ async def _generate_tag(context: Context) -> str:
 
 
 async def _invoice_year(context: Context, holding: KeyHolding) -> None:
-    assert holding.started_at and holding.next_invoice_on
+    assert holding.started_at is not None
+    assert holding.next_invoice_on is not None
     start_date, service_date = get_business_date(holding.started_at), holding.next_invoice_on
     year_count = service_date.year - start_date.year + 1
     holding.next_invoice_on = start_date + relativedelta(years=year_count)
