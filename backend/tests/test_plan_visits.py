@@ -54,8 +54,8 @@ async def test_concurrent_schedulers_book_each_occurrence_once(harness):
 async def test_scheduler_outages_of_up_to_a_week_lose_no_occurrence(harness, seed):
     random = Random(seed)
     start_date = date(2027, 3, 1) + timedelta(days=random.randrange(14))
-    plan = await create_plan(harness, startDate=start_date.isoformat())
     await harness.advance_time(days=48)
+    plan = await create_plan(harness, startDate=start_date.isoformat())
 
     for _ in range(8):
         await harness.advance_time(hours=random.choice([168, random.randrange(1, 168)]))

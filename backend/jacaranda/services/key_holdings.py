@@ -24,6 +24,7 @@ from jacaranda.schemas.key_holdings import (
 from jacaranda.services import pricing
 from jacaranda.services.catalogue import get_fixed_price_line
 from jacaranda.services.context import Actor, Context
+from jacaranda.services.due_records import find_due_record
 from jacaranda.services.events import publish_invalidation
 from jacaranda.services.invoices import check_billing_details, issue_invoice
 from jacaranda.services.notifications import NotificationKind, notify_user
@@ -170,8 +171,7 @@ async def confirm_receipt(
 async def invoice_next_anniversary(context: Context) -> bool:
     """Invoice one year of one key-holding. Return False when none is due."""
     is_due = KeyHolding.next_invoice_on <= get_business_date(context.now)
-    statement = add_row_lock(select(KeyHolding).where(is_due), KeyHolding, skip_locked=True)
-    holding = await context.session.scalar(statement.limit(1))
+    holding = await find_due_record(context, KeyHolding, select(KeyHolding).where(is_due))
     if holding:
         await _invoice_year(context, holding)
         _publish_change(context, holding)

@@ -10,6 +10,7 @@ from jacaranda.models.price_items import Category
 from jacaranda.models.properties import Property
 from jacaranda.models.visits import ACTIVE_VISIT_STATUSES, Visit, VisitStatus
 from jacaranda.services.context import Context
+from jacaranda.services.due_records import find_due_record
 from jacaranda.services.events import publish_invalidation
 from jacaranda.services.plan_occurrences import iterate_occurrences
 from jacaranda.services.professionals import is_crew_bookable
@@ -53,7 +54,7 @@ async def book_due_visits(context: Context, plan: Plan) -> None:
 async def book_next_plan_visits(context: Context) -> bool:
     """Book the due visits of one plan. Return False when no plan has any."""
     statement = select(Plan).where(Plan.next_occurrence_at <= context.now + BOOKING_LEAD_TIME)
-    plan = await context.session.scalar(add_row_lock(statement.limit(1), Plan, skip_locked=True))
+    plan = await find_due_record(context, Plan, statement)
     if plan:
         await book_due_visits(context, plan)
     return plan is not None
