@@ -28,11 +28,12 @@ async def list_key_holdings(
     context: RequestContext,
     actor: OwnerOrSupport,
     page: Paging,
+    owner_id: Annotated[UUID | None, Query(alias="ownerId")] = None,
     open_only: Annotated[bool, Query(alias="openOnly")] = False,
     tag: Annotated[str | None, Query(max_length=20)] = None,
 ) -> Page[KeyHoldingResponse]:
     return await key_holding_views.list_key_holdings(
-        context, actor, page, open_only=open_only, tag=tag
+        context, actor, page, owner_id=owner_id, open_only=open_only, tag=tag
     )
 
 

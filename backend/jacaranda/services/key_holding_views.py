@@ -58,9 +58,17 @@ async def get_key_holding(context: Context, actor: Actor, holding_id: UUID) -> K
 
 
 async def list_key_holdings(
-    context: Context, actor: Actor, page: PageQuery, *, open_only: bool, tag: str | None
+    context: Context,
+    actor: Actor,
+    page: PageQuery,
+    *,
+    owner_id: UUID | None,
+    open_only: bool,
+    tag: str | None,
 ) -> Page[KeyHoldingResponse]:
     statement = _select_key_holdings(actor)
+    if owner_id:
+        statement = statement.where(KeyHolding.owner_id == owner_id)
     if open_only:
         statement = statement.where(IS_OPEN)
     if tag:
