@@ -378,6 +378,21 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "access_notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_text", sa.LargeBinary(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_access_notes_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_access_notes")),
+        sa.UniqueConstraint("property_id", name=op.f("uq_access_notes_property_id")),
+    )
+    op.create_table(
         "appliances",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("property_id", sa.Uuid(), nullable=False),
@@ -420,6 +435,7 @@ def upgrade() -> None:
     op.create_table(
         "key_holdings",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
         sa.Column("property_id", sa.Uuid(), nullable=True),
         sa.Column("keys", sa.Integer(), nullable=False),
         sa.Column(
@@ -429,10 +445,27 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("fee_cents", sa.Integer(), nullable=False),
+        sa.Column("next_invoice_on", sa.Date(), nullable=True),
         sa.Column("tag", sa.Text(), nullable=True),
         sa.Column("is_in_custody", sa.Boolean(), nullable=False),
+        sa.Column("signed_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("holder_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "return_contact",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["holder_id"], ["users.id"], name=op.f("fk_key_holdings_holder_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_key_holdings_owner_id"), ondelete="SET NULL"
+        ),
         sa.ForeignKeyConstraint(
             ["property_id"],
             ["properties.id"],
@@ -441,8 +474,28 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_key_holdings")),
     )
+    op.create_index(op.f("ix_key_holdings_holder_id"), "key_holdings", ["holder_id"], unique=False)
+    op.create_index(
+        op.f("ix_key_holdings_next_invoice_on"), "key_holdings", ["next_invoice_on"], unique=False
+    )
+    op.create_index(
+        op.f("ix_key_holdings_owner_id_id"), "key_holdings", ["owner_id", "id"], unique=False
+    )
     op.create_index(
         op.f("ix_key_holdings_property_id"), "key_holdings", ["property_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_key_holdings_status_status_changed_at"),
+        "key_holdings",
+        ["status", "status_changed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_key_holdings_tag"),
+        "key_holdings",
+        ["tag"],
+        unique=True,
+        postgresql_where=sa.text("is_in_custody"),
     )
     op.create_table(
         "plans",
@@ -478,7 +531,8 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("crew_id", sa.Uuid(), nullable=True),
-        sa.Column("next_visit_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_occurrence_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["crew_id"], ["users.id"], name=op.f("fk_plans_crew_id"), ondelete="SET NULL"
@@ -493,6 +547,9 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_plans")),
+    )
+    op.create_index(
+        op.f("ix_plans_next_occurrence_at"), "plans", ["next_occurrence_at"], unique=False
     )
     op.create_index(op.f("ix_plans_owner_id"), "plans", ["owner_id"], unique=False)
     op.create_index(op.f("ix_plans_property_id"), "plans", ["property_id"], unique=False)
@@ -838,6 +895,55 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_visits_status_scheduled_at"), "visits", ["status", "scheduled_at"], unique=False
     )
+    op.create_table(
+        "access_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "notes_received",
+                "keys_received",
+                "keys_signed_out",
+                "keys_signed_in",
+                "keys_returned",
+                name="accesseventtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("visit_id", sa.Uuid(), nullable=True),
+        sa.Column("notes_id", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_access_events_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_access_events_user_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_access_events_visit_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_access_events")),
+        sa.UniqueConstraint(
+            "visit_id",
+            "user_id",
+            "notes_id",
+            name=op.f("uq_access_events_visit_id_user_id_notes_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_access_events_property_id_at_id"),
+        "access_events",
+        ["property_id", "at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_access_events_user_id"), "access_events", ["user_id"], unique=False)
     op.create_table(
         "check_ins",
         sa.Column("id", sa.Uuid(), nullable=False),
