@@ -1,7 +1,9 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime, timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, Request
+from fastapi import APIRouter, FastAPI, Request
 from pydantic import Field
 
 from dev.dependencies import LoopbackFakes
@@ -11,8 +13,18 @@ from jacaranda.gateways.mail import Email
 from jacaranda.http.dependencies import get_runtime
 from jacaranda.jobs.scheduler import run_due_jobs
 from jacaranda.schemas.base import ApiModel
+from jacaranda.services.push import WebSocketPushService
 
-router = APIRouter()
+
+@asynccontextmanager
+async def forward_pushes(app: FastAPI) -> AsyncIterator[None]:
+    push_service = WebSocketPushService(app.state.settings.database_url)
+    app.state.fakes.push.delegate = push_service
+    yield
+    await push_service.close()
+
+
+router = APIRouter(lifespan=forward_pushes)
 
 
 class ClockInput(ApiModel):

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jacaranda.models.base import JsonObject, Record
@@ -23,7 +23,10 @@ class NotificationTopic(StrEnum):
 
 class Notification(Record):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "user_id", "id"),)
+    __table_args__ = (
+        Index(None, "user_id", "id"),
+        Index(None, "user_id", "resource_id", postgresql_where=text("read_at IS NULL")),
+    )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     topic: Mapped[NotificationTopic]
@@ -35,3 +38,16 @@ class Notification(Record):
     resource_id: Mapped[UUID]
     read_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+
+
+class Device(Record):
+    """An installation of the app, as the token that its `PushService` registered."""
+
+    __tablename__ = "devices"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    auth_token_id: Mapped[UUID] = mapped_column(
+        ForeignKey("auth_tokens.id", ondelete="CASCADE"), index=True
+    )
+    token: Mapped[str] = mapped_column(unique=True)
+    registered_at: Mapped[datetime]

@@ -6,14 +6,16 @@ from enum import Enum, auto
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, Row, and_, select, update
 
 from jacaranda.core import localization
 from jacaranda.core.localization import Locale, translate_text
+from jacaranda.gateways.mail import Email
 from jacaranda.gateways.push import PushPayload
 from jacaranda.models.notifications import Notification, NotificationTopic
 from jacaranda.models.users import Role, User
-from jacaranda.services.context import Context, Runtime
+from jacaranda.services.context import Actor, Context, Runtime
+from jacaranda.services.events import build_invalidation, publish_event
 from jacaranda.services.outbox import enqueue_side_effect
 
 PUSH_NOTIFICATION = "push_notification"
@@ -24,6 +26,12 @@ class EmailPolicy(Enum):
     UNLESS_MUTED = auto()
     # For money and deadlines.
     ALWAYS = auto()
+
+
+EMAIL_OUTBOX_KINDS = {
+    EmailPolicy.UNLESS_MUTED: "email_notification_unless_muted",
+    EmailPolicy.ALWAYS: "email_notification",
+}
 
 
 @dataclass(frozen=True)
@@ -60,7 +68,10 @@ def notify_user(
         created_at=context.now,
     )
     context.session.add(notification)
+    publish_event(context, build_invalidation("notifications", notification.id), [user_id])
     enqueue_side_effect(context, PUSH_NOTIFICATION, notification.id)
+    if email_kind := EMAIL_OUTBOX_KINDS.get(kind.email_policy):
+        enqueue_side_effect(context, email_kind, notification.id)
 
 
 async def notify_support(
@@ -98,14 +109,50 @@ def render_notification(notification: Notification, locale: Locale) -> PushPaylo
     )
 
 
-async def push_notification(runtime: Runtime, notification_id: UUID) -> None:
+def is_push_muted(notification: Notification, user: User) -> bool:
+    return not user.push_enabled or notification.topic in user.muted_topics
+
+
+async def _load_delivery(runtime: Runtime, notification_id: UUID) -> Row[Notification, User] | None:
+    """Return None when the notification was deleted or its user was deactivated."""
+    statement = select(Notification, User).join(User).where(Notification.id == notification_id)
     async with runtime.open_autocommit() as context:
-        result = await context.session.execute(
-            select(Notification, User).join(User).where(Notification.id == notification_id)
-        )
-        row = result.first()
-    if row is None:
+        return (await context.session.execute(statement.where(User.is_active))).first()
+
+
+async def push_notification(runtime: Runtime, notification_id: UUID) -> None:
+    if (delivery := await _load_delivery(runtime, notification_id)) is None:
         return
-    notification, user = row
-    if user.push_enabled and notification.topic not in user.muted_topics:
+    notification, user = delivery
+    if not is_push_muted(notification, user):
         await runtime.gateways.push.send(user.id, render_notification(notification, user.locale))
+
+
+async def email_notification(runtime: Runtime, notification_id: UUID, policy: EmailPolicy) -> None:
+    if (delivery := await _load_delivery(runtime, notification_id)) is None:
+        return
+    notification, user = delivery
+    if policy is EmailPolicy.UNLESS_MUTED and notification.topic in user.muted_topics:
+        return
+    payload = render_notification(notification, user.locale)
+    body = translate_text(
+        user.locale, "notifications.email.body", name=user.name, body=payload.body
+    )
+    await runtime.gateways.mail.send_email(Email(user.email, payload.title, body))
+
+
+def match_unread(actor: Actor) -> ColumnElement[bool]:
+    return and_(Notification.user_id == actor.id, Notification.read_at.is_(None))
+
+
+async def mark_notifications_read(
+    context: Context, actor: Actor, condition: ColumnElement[bool]
+) -> None:
+    notification_id = await context.session.scalar(
+        update(Notification)
+        .where(match_unread(actor), condition)
+        .values(read_at=context.now)
+        .returning(Notification.id)
+    )
+    if notification_id:
+        publish_event(context, build_invalidation("notifications", notification_id), [actor.id])

@@ -1,0 +1,58 @@
+"""The in-app feed, the unread counts and the user's devices."""
+
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from jacaranda.core.pagination import PageQuery, fetch_page
+from jacaranda.models.notifications import Device, Notification
+from jacaranda.models.users import User
+from jacaranda.schemas.base import Page, get_record_fields
+from jacaranda.schemas.notifications import NotificationResponse, UnreadCountsResponse
+from jacaranda.services.context import Actor, Context
+from jacaranda.services.notifications import is_push_muted, match_unread, render_notification
+from jacaranda.services.threads import select_unread_thread_count
+
+
+def _build_response(notification: Notification, user: User) -> NotificationResponse:
+    payload = render_notification(notification, user.locale)
+    is_muted = is_push_muted(notification, user)
+    return NotificationResponse.model_validate(
+        get_record_fields(NotificationResponse, notification)
+        | {"title": payload.title, "body": payload.body, "is_muted": is_muted}
+    )
+
+
+async def list_notifications(
+    context: Context, actor: Actor, page: PageQuery
+) -> Page[NotificationResponse]:
+    user = await context.session.get_one(User, actor.id)
+    statement = select(Notification).filter_by(user_id=actor.id)
+    rows, next_cursor = await fetch_page(context.session, statement, page, [Notification.id])
+    return Page(items=[_build_response(row[0], user) for row in rows], next_cursor=next_cursor)
+
+
+async def get_unread_counts(context: Context, actor: Actor) -> UnreadCountsResponse:
+    result = await context.session.execute(
+        select(
+            select_unread_thread_count(actor).scalar_subquery().label("thread_count"),
+            select(func.count())
+            .where(match_unread(actor))
+            .scalar_subquery()
+            .label("notification_count"),
+        )
+    )
+    return UnreadCountsResponse.model_validate(result.one())
+
+
+async def register_device(context: Context, actor: Actor, token: str) -> UUID:
+    """Bind the device to the current sign-in, so that signing out removes it."""
+    values = {"user_id": actor.id, "auth_token_id": actor.token_id, "registered_at": context.now}
+    result = await context.session.execute(
+        insert(Device)
+        .values(token=token, **values)
+        .on_conflict_do_update(index_elements=[Device.token], set_=values)
+        .returning(Device.id)
+    )
+    return result.scalar_one()
