@@ -24,7 +24,7 @@ class NotificationTopic(StrEnum):
 class Notification(Record):
     __tablename__ = "notifications"
     __table_args__ = (
-        Index(None, "user_id", "id"),
+        Index(None, "user_id", "created_at", "id"),
         Index(None, "user_id", "resource_id", postgresql_where=text("read_at IS NULL")),
     )
 

@@ -1,7 +1,6 @@
 from fastapi import APIRouter
 
 from jacaranda.http.dependencies import AnyUser, Paging, RequestContext, RunOnce
-from jacaranda.models.notifications import Notification
 from jacaranda.schemas.base import Page
 from jacaranda.schemas.notifications import (
     DeviceInput,
@@ -10,7 +9,7 @@ from jacaranda.schemas.notifications import (
     NotificationResponse,
     UnreadCountsResponse,
 )
-from jacaranda.services import notification_feed, notifications
+from jacaranda.services import notification_feed
 
 router = APIRouter(tags=["notifications"])
 
@@ -27,7 +26,7 @@ async def mark_notifications_read(
     context: RequestContext, actor: AnyUser, form: NotificationReadMarkerInput
 ) -> None:
     """Mark the notification `lastId` and every earlier one as read."""
-    await notifications.mark_notifications_read(context, actor, Notification.id <= form.last_id)
+    await notification_feed.mark_feed_read(context, actor, form.last_id)
 
 
 @router.get("/unread-counts")

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 
 from jacaranda.core.pagination import PageQuery, fetch_page
@@ -11,7 +11,13 @@ from jacaranda.models.users import User
 from jacaranda.schemas.base import Page, get_record_fields
 from jacaranda.schemas.notifications import NotificationResponse, UnreadCountsResponse
 from jacaranda.services.context import Actor, Context
-from jacaranda.services.notifications import is_push_muted, match_unread, render_notification
+from jacaranda.services.notifications import (
+    is_push_muted,
+    mark_notifications_read,
+    match_unread,
+    render_notification,
+)
+from jacaranda.services.scopes import get_scoped_record
 from jacaranda.services.threads import select_unread_thread_count
 
 
@@ -29,8 +35,16 @@ async def list_notifications(
 ) -> Page[NotificationResponse]:
     user = await context.session.get_one(User, actor.id)
     statement = select(Notification).filter_by(user_id=actor.id)
-    rows, next_cursor = await fetch_page(context.session, statement, page, [Notification.id])
+    sort_columns = [Notification.created_at, Notification.id]
+    rows, next_cursor = await fetch_page(context.session, statement, page, sort_columns)
     return Page(items=[_build_response(row[0], user) for row in rows], next_cursor=next_cursor)
+
+
+async def mark_feed_read(context: Context, actor: Actor, last_id: UUID) -> None:
+    """Mark the notification `last_id` and every earlier one as read."""
+    last = await get_scoped_record(context, Notification, last_id, Notification.user_id == actor.id)
+    is_not_later = tuple_(Notification.created_at, Notification.id) <= (last.created_at, last.id)
+    await mark_notifications_read(context, actor, is_not_later)
 
 
 async def get_unread_counts(context: Context, actor: Actor) -> UnreadCountsResponse:

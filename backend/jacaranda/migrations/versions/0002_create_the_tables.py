@@ -234,7 +234,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     op.create_index(
-        op.f("ix_notifications_user_id_id"), "notifications", ["user_id", "id"], unique=False
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_resource_id"),
+        "notifications",
+        ["user_id", "resource_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
         "payment_methods",
@@ -432,6 +442,27 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_card_setups_payment_method_id"), "card_setups", ["payment_method_id"], unique=False
     )
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_token_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_token_id"],
+            ["auth_tokens.id"],
+            name=op.f("fk_devices_auth_token_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_devices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("token", name=op.f("uq_devices_token")),
+    )
+    op.create_index(op.f("ix_devices_auth_token_id"), "devices", ["auth_token_id"], unique=False)
+    op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
     op.create_table(
         "key_holdings",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -677,14 +708,31 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=True),
         sa.Column(
             "status",
             sa.Enum("open", "closed", name="threadstatus", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column("last_sequence", sa.Integer(), server_default="0", nullable=False),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("owner_read_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("crew_read_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("support_read_sequence", sa.Integer(), server_default="0", nullable=False),
         sa.Column("unanswered_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "notified_sender_role",
+            sa.Enum("owner", "crew", "support", name="role", native_enum=False, length=40),
+            nullable=True,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "active_at",
+            sa.DateTime(timezone=True),
+            sa.Computed("COALESCE(last_message_at, created_at)", persisted=True),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["request_id"],
             ["service_requests.id"],
@@ -697,7 +745,33 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_threads")),
         sa.UniqueConstraint("request_id", name=op.f("uq_chat_threads_request_id")),
     )
-    op.create_index(op.f("ix_chat_threads_user_id"), "chat_threads", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_chat_threads_active_at_id"),
+        "chat_threads",
+        ["active_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("last_sequence > 0"),
+    )
+    op.create_index(
+        op.f("ix_chat_threads_unanswered_since"),
+        "chat_threads",
+        ["unanswered_since"],
+        unique=False,
+        postgresql_where=sa.text("unanswered_since IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_chat_threads_unread_by_support",
+        "chat_threads",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("support_read_sequence < last_sequence"),
+    )
+    op.create_index(
+        op.f("ix_chat_threads_user_id_active_at_id"),
+        "chat_threads",
+        ["user_id", "active_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "quotes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -945,6 +1019,70 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_access_events_user_id"), "access_events", ["user_id"], unique=False)
     op.create_table(
+        "approval_reminders",
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("day_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["visit_id"],
+            ["visits.id"],
+            name=op.f("fk_approval_reminders_visit_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("visit_id", "day_number", name=op.f("pk_approval_reminders")),
+    )
+    op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "sender_role",
+            sa.Enum("owner", "crew", "support", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("client_message_id", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("file_key", sa.Uuid(), nullable=True),
+        sa.Column("is_notification_pending", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["file_key"],
+            ["stored_files.id"],
+            name=op.f("fk_chat_messages_file_key"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"],
+            ["users.id"],
+            name=op.f("fk_chat_messages_sender_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["chat_threads.id"],
+            name=op.f("fk_chat_messages_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint(
+            "sender_id",
+            "thread_id",
+            "client_message_id",
+            name=op.f("uq_chat_messages_sender_id_thread_id_client_message_id"),
+        ),
+        sa.UniqueConstraint(
+            "thread_id", "sequence", name=op.f("uq_chat_messages_thread_id_sequence")
+        ),
+    )
+    op.create_index(
+        op.f("ix_chat_messages_file_key"),
+        "chat_messages",
+        ["file_key"],
+        unique=False,
+        postgresql_where=sa.text("file_key IS NOT NULL"),
+    )
+    op.create_table(
         "check_ins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
@@ -998,6 +1136,21 @@ def upgrade() -> None:
         postgresql_where=sa.text("review = 'pending'"),
     )
     op.create_index(op.f("ix_check_ins_visit_id"), "check_ins", ["visit_id"], unique=False)
+    op.create_table(
+        "crew_positions",
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("crew_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["crew_id"], ["users.id"], name=op.f("fk_crew_positions_crew_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_crew_positions_visit_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("visit_id", name=op.f("pk_crew_positions")),
+    )
     op.create_table(
         "file_attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
