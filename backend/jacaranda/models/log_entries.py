@@ -2,7 +2,7 @@ import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import Computed, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jacaranda.models.base import Record
@@ -25,7 +25,19 @@ class LogEntryColour(StrEnum):
 
 class LogEntry(Record):
     __tablename__ = "log_entries"
-    __table_args__ = (Index(None, "property_id", "date", "id"),)
+    __table_args__ = (
+        Index(None, "property_id", "date", "id"),
+        Index(None, "property_id", "colour", "date", "id"),
+        Index(
+            None,
+            "property_id",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+            # Every search would scan the pending list, and entries are written one at a time.
+            postgresql_with={"fastupdate": "off"},
+        ),
+    )
 
     property_id: Mapped[UUID] = mapped_column(ForeignKey("properties.id", ondelete="CASCADE"))
     visit_id: Mapped[UUID | None] = mapped_column(
@@ -36,3 +48,6 @@ class LogEntry(Record):
     body: Mapped[str]
     colour: Mapped[LogEntryColour]
     date: Mapped[datetime.date]
+    search_text: Mapped[str] = mapped_column(
+        Computed("normalize_search_text(title || ' ' || body)", persisted=True), deferred=True
+    )

@@ -8,6 +8,10 @@ from jacaranda.models.base import Record
 from jacaranda.models.users import User
 
 
+def calculate_mean_rating(rating_sum: int, rating_count: int) -> float | None:
+    return round(rating_sum / rating_count, 1) if rating_count else None
+
+
 class Professional(Record):
     __tablename__ = "professionals"
 
@@ -29,7 +33,7 @@ class Professional(Record):
 
     @property
     def rating(self) -> float | None:
-        return round(self.rating_sum / self.rating_count, 1) if self.rating_count else None
+        return calculate_mean_rating(self.rating_sum, self.rating_count)
 
 
 class Review(Record):

@@ -21,6 +21,8 @@ class User(Record):
     # Stored in lower case.
     email: Mapped[str] = mapped_column(unique=True)
     email_confirmed_at: Mapped[datetime | None]
+    # Replaces `email` once the user has confirmed it with a code.
+    pending_email: Mapped[str | None]
     # Null until an invited user chooses a password.
     password_hash: Mapped[str | None]
     is_active: Mapped[bool] = mapped_column(default=True)

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from jacaranda.models.price_items import Category
@@ -15,3 +16,16 @@ class ProfessionalResponse(ApiModel):
     photo_key: UUID | None
     rating: float | None
     rating_count: int
+
+
+class ReviewResponse(ApiModel):
+    id: UUID
+    author_first_name: str
+    category: Category
+    rating: int
+    comment: str
+    created_at: datetime
+
+
+class ProfessionalDetailResponse(ProfessionalResponse):
+    recent_reviews: list[ReviewResponse]

@@ -1,31 +1,85 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import Row, func, select, update
 
+from jacaranda.core.errors import NotFoundError
 from jacaranda.core.pagination import PageQuery, fetch_page
 from jacaranda.models.price_items import Category
-from jacaranda.models.professionals import Professional, Review
+from jacaranda.models.professionals import Professional, Review, calculate_mean_rating
 from jacaranda.models.users import User
 from jacaranda.models.visits import Visit
 from jacaranda.schemas.base import Page
-from jacaranda.schemas.professionals import ProfessionalResponse
+from jacaranda.schemas.professionals import (
+    ProfessionalDetailResponse,
+    ProfessionalResponse,
+    ReviewResponse,
+)
 from jacaranda.services.context import Context
 
 # Only these professionals are listed and can be assigned.
 IS_BOOKABLE = Professional.vetted & Professional.user.has(User.is_active)
+RECENT_REVIEW_COUNT = 10
+
+# Plain columns, as building ORM objects would be most of the cost of the list.
+_SELECT_PROFILES = (
+    select(
+        Professional.id,
+        Professional.user_id,
+        User.name,
+        Professional.categories,
+        Professional.languages,
+        Professional.bio,
+        Professional.vetted,
+        Professional.photo_key,
+        Professional.rating_sum,
+        Professional.rating_count,
+    )
+    .join(Professional.user)
+    .where(Professional.vetted, User.is_active)
+)
+
+
+def _get_profile_fields(row: Row[*tuple[Any, ...]]) -> dict[str, Any]:
+    return row._asdict() | {"rating": calculate_mean_rating(row.rating_sum, row.rating_count)}
 
 
 async def list_professionals(
     context: Context, category: Category | None, page: PageQuery
 ) -> Page[ProfessionalResponse]:
-    statement = select(Professional).where(IS_BOOKABLE)
+    statement = _SELECT_PROFILES
     if category:
         statement = statement.where(Professional.categories.contains([category.value]))
     rows, next_cursor = await fetch_page(
         context.session, statement, page, [Professional.id], descending=False
     )
-    items = [ProfessionalResponse.model_validate(row.Professional) for row in rows]
+    items = [ProfessionalResponse.model_validate(_get_profile_fields(row)) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
+
+
+async def _list_recent_reviews(context: Context, professional_id: UUID) -> list[ReviewResponse]:
+    first_name = func.split_part(User.name, " ", 1).label("author_first_name")
+    rows = await context.session.execute(
+        select(Review.id, Review.rating, Review.comment, Review.created_at)
+        .add_columns(Visit.category, first_name)
+        .join(Visit, Visit.id == Review.visit_id)
+        .join(User, User.id == Visit.owner_id)
+        .where(Review.professional_id == professional_id)
+        .order_by(Review.id.desc())
+        .limit(RECENT_REVIEW_COUNT)
+    )
+    return [ReviewResponse.model_validate(row) for row in rows]
+
+
+async def get_professional_detail(
+    context: Context, professional_id: UUID
+) -> ProfessionalDetailResponse:
+    rows = await context.session.execute(_SELECT_PROFILES.where(Professional.id == professional_id))
+    row = rows.first()
+    if row is None:
+        raise NotFoundError("Professional", professional_id)
+    recent_reviews = await _list_recent_reviews(context, professional_id)
+    return ProfessionalDetailResponse(**_get_profile_fields(row), recent_reviews=recent_reviews)
 
 
 async def is_crew_bookable(context: Context, crew_id: UUID) -> bool:

@@ -150,6 +150,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("email_confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pending_email", sa.Text(), nullable=True),
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("is_active", sa.Boolean(), nullable=False),
         sa.Column(
@@ -463,6 +464,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_devices_auth_token_id"), "devices", ["auth_token_id"], unique=False)
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("file_key", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["file_key"], ["stored_files.id"], name=op.f("fk_documents_file_key")
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_documents_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+    )
+    op.create_index(op.f("ix_documents_file_key"), "documents", ["file_key"], unique=False)
+    op.create_index(
+        op.f("ix_documents_property_id_date_id"),
+        "documents",
+        ["property_id", "date", "id"],
+        unique=False,
+    )
     op.create_table(
         "key_holdings",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1353,6 +1380,12 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("normalize_search_text(title || ' ' || body)", persisted=True),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["property_id"],
             ["properties.id"],
@@ -1366,10 +1399,25 @@ def upgrade() -> None:
         sa.UniqueConstraint("visit_id", name=op.f("uq_log_entries_visit_id")),
     )
     op.create_index(
+        op.f("ix_log_entries_property_id_colour_date_id"),
+        "log_entries",
+        ["property_id", "colour", "date", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_log_entries_property_id_date_id"),
         "log_entries",
         ["property_id", "date", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_log_entries_property_id_search_text"),
+        "log_entries",
+        ["property_id", "search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "photos",

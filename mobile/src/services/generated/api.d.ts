@@ -221,6 +221,111 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/me/password": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Change Password */
+        put: operations["change_password"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/pending-email": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Request Email Change */
+        put: operations["request_email_change"];
+        post?: never;
+        /** Cancel Email Change */
+        delete: operations["cancel_email_change"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/email-codes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Send Confirmation Code */
+        post: operations["send_confirmation_code"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/email-confirmation": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Confirm Email */
+        put: operations["confirm_email"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/properties/{property_id}/documents": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Document */
+        post: operations["create_document"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/documents/{document_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Document */
+        get: operations["get_document"];
+        put?: never;
+        post?: never;
+        /** Delete Document */
+        delete: operations["delete_document"];
+        options?: never;
+        head?: never;
+        /** Update Document */
+        patch: operations["update_document"];
+        trace?: never;
+    };
     "/files": {
         parameters: {
             query?: never;
@@ -616,6 +721,43 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/properties/{property_id}/log-entries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Log Entries */
+        get: operations["list_log_entries"];
+        put?: never;
+        /** Create Log Entry */
+        post: operations["create_log_entry"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/log-entries/{entry_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Log Entry */
+        get: operations["get_log_entry"];
+        put?: never;
+        post?: never;
+        /** Delete Log Entry */
+        delete: operations["delete_log_entry"];
+        options?: never;
+        head?: never;
+        /** Update Log Entry */
+        patch: operations["update_log_entry"];
+        trace?: never;
+    };
     "/notifications": {
         parameters: {
             query?: never;
@@ -938,6 +1080,23 @@ export interface paths {
         };
         /** List Professionals */
         get: operations["list_professionals"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/professionals/{professional_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Professional */
+        get: operations["get_professional"];
         put?: never;
         post?: never;
         delete?: never;
@@ -1432,6 +1591,23 @@ export interface paths {
         get?: never;
         /** Mark Thread Read */
         put: operations["mark_thread_read"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/properties/{property_id}/timeline": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Timeline Items */
+        get: operations["list_timeline_items"];
+        put?: never;
         post?: never;
         delete?: never;
         options?: never;
@@ -1957,6 +2133,69 @@ export interface components {
             /** Token */
             token: string;
         };
+        /**
+         * DocumentInput
+         * @description `date` defaults to today in Spain.
+         */
+        DocumentInput: {
+            /** Title */
+            title: string;
+            /**
+             * Filekey
+             * Format: uuid
+             */
+            fileKey: string;
+            /** Date */
+            date?: string | null;
+        };
+        /**
+         * DocumentPatch
+         * @description An omitted field keeps its value.
+         */
+        DocumentPatch: {
+            /** Title */
+            title?: string | null;
+            /** Date */
+            date?: string | null;
+        };
+        /** DocumentResponse */
+        DocumentResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Propertyid
+             * Format: uuid
+             */
+            propertyId: string;
+            /** Title */
+            title: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Filekey
+             * Format: uuid
+             */
+            fileKey: string;
+            /** Filename */
+            fileName: string;
+            /** Mime */
+            mime: string;
+            /** Sizebytes */
+            sizeBytes: number;
+            /** Hasthumbnail */
+            hasThumbnail: boolean;
+            /**
+             * Uploadedat
+             * Format: date-time
+             */
+            uploadedAt: string;
+        };
         /** DueDebitPage */
         DueDebitPage: {
             /** Items */
@@ -1967,6 +2206,21 @@ export interface components {
             totalCount: number;
             /** Totalcents */
             totalCents: number;
+        };
+        /** EmailChangeInput */
+        EmailChangeInput: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /** Password */
+            password: string;
+        };
+        /** EmailConfirmationInput */
+        EmailConfirmationInput: {
+            /** Code */
+            code: string;
         };
         /** ErrorResponse */
         ErrorResponse: {
@@ -2291,6 +2545,109 @@ export interface components {
          * @enum {string}
          */
         Locale: "en" | "es" | "de" | "nl" | "sv" | "fr";
+        /**
+         * LogEntryColour
+         * @enum {string}
+         */
+        LogEntryColour: "blue" | "green" | "orange" | "red" | "grey";
+        /**
+         * LogEntryInput
+         * @description `colour` defaults to the colour of `kind`.
+         */
+        LogEntryInput: {
+            kind: components["schemas"]["LogEntryKind"];
+            /** Title */
+            title: string;
+            /**
+             * Body
+             * @default
+             */
+            body: string;
+            colour?: components["schemas"]["LogEntryColour"] | null;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+        };
+        /**
+         * LogEntryKind
+         * @enum {string}
+         */
+        LogEntryKind: "visit" | "installation" | "repair" | "note";
+        /**
+         * LogEntryPatch
+         * @description An omitted field keeps its value. An automatic entry accepts only `colour`.
+         */
+        LogEntryPatch: {
+            kind?: components["schemas"]["LogEntryKind"] | null;
+            /** Title */
+            title?: string | null;
+            /** Body */
+            body?: string | null;
+            colour?: components["schemas"]["LogEntryColour"] | null;
+            /** Date */
+            date?: string | null;
+        };
+        /** LogEntryResponse */
+        LogEntryResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Propertyid
+             * Format: uuid
+             */
+            propertyId: string;
+            kind: components["schemas"]["LogEntryKind"];
+            /** Title */
+            title: string;
+            /** Body */
+            body: string;
+            colour: components["schemas"]["LogEntryColour"];
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Visitid */
+            visitId: string | null;
+            visit: components["schemas"]["LoggedVisit"] | null;
+            /** Allowedactions */
+            allowedActions: ("edit" | "change_colour" | "delete")[];
+        };
+        /** LoggedPhoto */
+        LoggedPhoto: {
+            /**
+             * Filekey
+             * Format: uuid
+             */
+            fileKey: string;
+            phase: components["schemas"]["PhotoPhase"];
+            /**
+             * Takenat
+             * Format: date-time
+             */
+            takenAt: string;
+        };
+        /** LoggedVisit */
+        LoggedVisit: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Requestid */
+            requestId: string | null;
+            /** Crewname */
+            crewName: string | null;
+            /** Totalcents */
+            totalCents: number | null;
+            /** Photos */
+            photos: components["schemas"]["LoggedPhoto"][];
+        };
         /** MandateInput */
         MandateInput: {
             /** Iban */
@@ -2474,6 +2831,13 @@ export interface components {
             /** Nextcursor */
             nextCursor: string | null;
         };
+        /** Page[LogEntryResponse] */
+        Page_LogEntryResponse_: {
+            /** Items */
+            items: components["schemas"]["LogEntryResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** Page[MessageResponse] */
         Page_MessageResponse_: {
             /** Items */
@@ -2544,6 +2908,13 @@ export interface components {
             /** Nextcursor */
             nextCursor: string | null;
         };
+        /** Page[TimelineItem] */
+        Page_TimelineItem_: {
+            /** Items */
+            items: components["schemas"]["TimelineItem"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** Page[TransactionResponse] */
         Page_TransactionResponse_: {
             /** Items */
@@ -2564,6 +2935,13 @@ export interface components {
             items: components["schemas"]["VisitDetail"][];
             /** Nextcursor */
             nextCursor: string | null;
+        };
+        /** PasswordChangeInput */
+        PasswordChangeInput: {
+            /** Currentpassword */
+            currentPassword: string;
+            /** Newpassword */
+            newPassword: string;
         };
         /** PasswordResetInput */
         PasswordResetInput: {
@@ -2794,6 +3172,37 @@ export interface components {
             town: string;
             /** Country */
             country: string;
+        };
+        /** ProfessionalDetailResponse */
+        ProfessionalDetailResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /** Name */
+            name: string;
+            /** Categories */
+            categories: components["schemas"]["Category"][];
+            /** Languages */
+            languages: string[];
+            /** Bio */
+            bio: string;
+            /** Vetted */
+            vetted: boolean;
+            /** Photokey */
+            photoKey: string | null;
+            /** Rating */
+            rating: number | null;
+            /** Ratingcount */
+            ratingCount: number;
+            /** Recentreviews */
+            recentReviews: components["schemas"]["ReviewResponse"][];
         };
         /** ProfessionalResponse */
         ProfessionalResponse: {
@@ -3108,6 +3517,26 @@ export interface components {
             /** Paymentmethodid */
             paymentMethodId?: string | null;
         };
+        /** ReviewResponse */
+        ReviewResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Authorfirstname */
+            authorFirstName: string;
+            category: components["schemas"]["Category"];
+            /** Rating */
+            rating: number;
+            /** Comment */
+            comment: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
         /** RevisionInput */
         RevisionInput: {
             /** Reason */
@@ -3260,6 +3689,31 @@ export interface components {
          * @enum {string}
          */
         ThreadStatus: "open" | "closed";
+        /**
+         * TimelineItem
+         * @description Holds `document` or `logEntry`, as `type` says.
+         */
+        TimelineItem: {
+            /**
+             * Type
+             * @enum {string}
+             */
+            type: "document" | "log_entry";
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Title */
+            title: string;
+            document: components["schemas"]["DocumentResponse"] | null;
+            logEntry: components["schemas"]["LogEntryResponse"] | null;
+        };
         /** TrackingResponse */
         TrackingResponse: {
             position: components["schemas"]["PositionResponse"] | null;
@@ -3352,7 +3806,7 @@ export interface components {
         Urgency: "low" | "normal" | "high" | "emergency";
         /**
          * UserPatch
-         * @description An omitted field keeps its value.
+         * @description An omitted field keeps its value. Null or "" clears `phone` and the billing details.
          */
         UserPatch: {
             /** Name */
@@ -3362,6 +3816,14 @@ export interface components {
             pushEnabled?: boolean | null;
             /** Mutedtopics */
             mutedTopics?: components["schemas"]["NotificationTopic"][] | null;
+            /** Phone */
+            phone?: string | null;
+            /** Billingname */
+            billingName?: string | null;
+            /** Billingaddress */
+            billingAddress?: string | null;
+            /** Taxid */
+            taxId?: string | null;
         };
         /** UserResponse */
         UserResponse: {
@@ -3377,6 +3839,8 @@ export interface components {
             email: string;
             /** Emailconfirmedat */
             emailConfirmedAt: string | null;
+            /** Pendingemail */
+            pendingEmail: string | null;
             locale: components["schemas"]["Locale"];
             /** Pushenabled */
             pushEnabled: boolean;
@@ -4153,6 +4617,374 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["CheckInResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    change_password: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PasswordChangeInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    request_email_change: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EmailChangeInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UserResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    cancel_email_change: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UserResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    send_confirmation_code: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    confirm_email: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EmailConfirmationInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UserResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_document: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                property_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DocumentInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DocumentResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_document: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                document_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DocumentResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_document: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                document_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_document: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                document_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DocumentPatch"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DocumentResponse"];
                 };
             };
             /** @description Client Error */
@@ -5184,6 +6016,221 @@ export interface operations {
             };
         };
     };
+    list_log_entries: {
+        parameters: {
+            query?: {
+                search?: string;
+                colour?: components["schemas"]["LogEntryColour"][] | null;
+                startDate?: string | null;
+                endDate?: string | null;
+                limit?: number;
+                cursor?: string | null;
+            };
+            header?: never;
+            path: {
+                property_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_LogEntryResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_log_entry: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                property_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LogEntryInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LogEntryResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_log_entry: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                entry_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LogEntryResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_log_entry: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                entry_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_log_entry: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                entry_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LogEntryPatch"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LogEntryResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     list_notifications: {
         parameters: {
             query?: {
@@ -5991,6 +7038,46 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_ProfessionalResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_professional: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                professional_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProfessionalDetailResponse"];
                 };
             };
             /** @description Client Error */
@@ -7521,6 +8608,49 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_timeline_items: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string | null;
+            };
+            header?: never;
+            path: {
+                property_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_TimelineItem_"];
+                };
             };
             /** @description Client Error */
             "4XX": {
