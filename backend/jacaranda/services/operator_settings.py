@@ -1,3 +1,5 @@
+from pydantic.alias_generators import to_camel
+
 from jacaranda.core.errors import ConflictError, InvalidInputError
 from jacaranda.core.geography import Coordinates, calculate_distance_meters
 from jacaranda.models.operator_settings import OperatorSettings
@@ -6,6 +8,7 @@ from jacaranda.services.context import Context
 
 OPERATOR_SETTINGS_ID = 1
 INVOICING_FIELDS = ("company_name", "company_address", "tax_id", "callout_cents")
+REQUIRED_FIELDS = (*INVOICING_FIELDS, "phone", "iban", "creditor_id")
 
 
 async def get_operator_settings(context: Context) -> OperatorSettings:
@@ -17,6 +20,11 @@ async def get_operator_settings(context: Context) -> OperatorSettings:
         service_area_lng=-4.6,
         service_area_radius_km=100,
     )
+
+
+def list_missing_fields(operator: OperatorSettings) -> list[str]:
+    """Return the API names of the settings that support has yet to fill in."""
+    return [to_camel(name) for name in REQUIRED_FIELDS if not getattr(operator, name)]
 
 
 async def get_invoicing_settings(context: Context) -> OperatorSettings:
