@@ -2,12 +2,13 @@ import asyncio
 import smtplib
 import ssl
 from dataclasses import dataclass
+from email.headerregistry import Address
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Protocol
 from urllib.parse import unquote
 
-from pydantic import AnyUrl
+from pydantic import AnyUrl, NameEmail
 
 SMTP_TIMEOUT_SECONDS = 20
 
@@ -30,9 +31,9 @@ class SmtpMailSender:
     and always before sending credentials.
     """
 
-    def __init__(self, smtp_url: AnyUrl, mail_from: str) -> None:
+    def __init__(self, smtp_url: AnyUrl, mail_from: NameEmail) -> None:
         self._url = smtp_url
-        self._mail_from = mail_from
+        self._mail_from = Address(mail_from.name, addr_spec=mail_from.email)
 
     async def send_email(self, email: Email) -> None:
         message = EmailMessage()
@@ -40,7 +41,7 @@ class SmtpMailSender:
         message["To"] = email.recipient
         message["Subject"] = " ".join(email.subject.split())
         message["Date"] = formatdate()
-        message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
+        message["Message-ID"] = make_msgid(domain=self._mail_from.domain)
         message.set_content(email.body)
         await asyncio.to_thread(self._deliver_message, message)
 
