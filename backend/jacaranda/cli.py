@@ -25,7 +25,7 @@ from jacaranda.startup_checks import (
     report_invalid_variables,
 )
 
-MAX_WEBSOCKET_FRAME_BYTES = 64 * 1024
+MAX_WEBSOCKET_FRAME_BYTES = 256 * 1024
 # Longer than a proxy keeps an idle connection, so that the proxy is the one to close it.
 KEEP_ALIVE_TIMEOUT_SECONDS = 130
 # A worker answers its supervisor only after its imports, which are slow on a busy host.

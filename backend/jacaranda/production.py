@@ -10,6 +10,7 @@ from jacaranda.gateways.file_storage import create_file_storage
 from jacaranda.gateways.mail import SmtpMailSender
 from jacaranda.http.request_log import RequestLogMiddleware
 from jacaranda.main import create_app
+from jacaranda.services.push import WebSocketPushService
 
 
 def build_production_gateways(settings: Settings) -> Gateways:
@@ -17,7 +18,7 @@ def build_production_gateways(settings: Settings) -> Gateways:
         clock=SystemClock(),
         file_storage=create_file_storage(settings.file_storage_url),
         mail=SmtpMailSender(settings.smtp_url, settings.mail_from),
-        push=PUSH,
+        push=WebSocketPushService(settings.database_url),
         payment=settings.card_gateway() if settings.card_gateway else None,
         classifier=None,
     )

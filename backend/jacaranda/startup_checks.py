@@ -1,4 +1,4 @@
-"""Turns a wrong configuration into one message that names the variable, before any worker starts."""
+"""Reports a wrong configuration by its variable, before any worker starts."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager

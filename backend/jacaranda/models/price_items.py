@@ -5,6 +5,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from jacaranda.models.base import JsonObject, Record
 
 DEFAULT_VAT_RATE = 21
+# The code of the call-out line in quotes and invoices, which no item may take.
+CALLOUT_CODE = "CALLOUT"
 
 
 class Category(StrEnum):

@@ -1,12 +1,20 @@
 from pydantic.alias_generators import to_camel
+from sqlalchemy import func, select
 
 from jacaranda.core.errors import ConflictError, InvalidInputError
 from jacaranda.core.geography import Coordinates, calculate_distance_meters
+from jacaranda.models.audit import AuditArea
 from jacaranda.models.operator_settings import OperatorSettings
 from jacaranda.models.price_items import DEFAULT_VAT_RATE
-from jacaranda.services.context import Context
+from jacaranda.schemas.base import get_record_fields
+from jacaranda.schemas.operator_settings import OperatorSettingsPatch, OperatorSettingsResponse
+from jacaranda.services.audit import apply_changes, record_audit_entry
+from jacaranda.services.context import Actor, Context
+from jacaranda.services.events import publish_invalidation
 
 OPERATOR_SETTINGS_ID = 1
+OPERATOR_SETTINGS_LOCK_ID = 7002
+CALLOUT_FIELDS = {"callout_cents", "callout_vat_rate"}
 INVOICING_FIELDS = ("company_name", "company_address", "tax_id", "callout_cents")
 REQUIRED_FIELDS = (*INVOICING_FIELDS, "phone", "iban", "creditor_id")
 
@@ -25,6 +33,37 @@ async def get_operator_settings(context: Context) -> OperatorSettings:
 def list_missing_fields(operator: OperatorSettings) -> list[str]:
     """Return the API names of the settings that support has yet to fill in."""
     return [to_camel(name) for name in REQUIRED_FIELDS if not getattr(operator, name)]
+
+
+async def list_missing_settings(context: Context) -> list[str]:
+    return list_missing_fields(await get_operator_settings(context))
+
+
+async def get_settings_detail(context: Context) -> OperatorSettingsResponse:
+    operator = await get_operator_settings(context)
+    return OperatorSettingsResponse.model_validate(
+        get_record_fields(OperatorSettingsResponse, operator)
+        | {"missing_fields": list_missing_fields(operator)}
+    )
+
+
+async def update_settings(context: Context, agent: Actor, patch: OperatorSettingsPatch) -> None:
+    # The first save has no row to lock.
+    await context.session.execute(select(func.pg_advisory_xact_lock(OPERATOR_SETTINGS_LOCK_ID)))
+    operator = await get_operator_settings(context)
+    callout_values = patch.model_dump(include=CALLOUT_FIELDS, exclude_none=True)
+    other_values = patch.model_dump(exclude=CALLOUT_FIELDS, exclude_none=True)
+    if "bic" in patch.model_fields_set or patch.iban not in (None, operator.iban):
+        other_values["bic"] = patch.bic
+    for area, title_key, values in (
+        (AuditArea.PRICES, "operator.audit.callout_updated", callout_values),
+        (AuditArea.SETTINGS, "operator.audit.settings_updated", other_values),
+    ):
+        if changes := apply_changes(operator, values):
+            record_audit_entry(context, agent, area, title_key, changes=changes)
+    context.session.add(operator)
+    await context.session.flush()
+    publish_invalidation(context, "operator-settings", agent.id, [])
 
 
 async def get_invoicing_settings(context: Context) -> OperatorSettings:
