@@ -27,7 +27,7 @@ EQUIVALENT_FILES = {
     "unicode_text": "code\tlabel\tcategory\tprice\nP1\tRevisión, baño\tpool\t1234.5".encode(
         "utf-16"
     ),
-    "empty_margin_columns": ";code;label;category;price;\r;P1;Revisión, baño;pool;1234,50;".encode(),
+    "empty_margins": ";code;label;category;price;\r;P1;Revisión, baño;pool;1234,50;".encode(),
 }
 
 
