@@ -27,8 +27,11 @@ async def _create_bucket(filer_port):
 
 async def _check_writable(variables):
     settings = S3Settings(**{name.lower(): value for name, value in variables.items()})
+    file_storage = FileStorage(f"s3://{BUCKET_NAME}", settings)
     try:
-        await FileStorage(f"s3://{BUCKET_NAME}", settings).write_object("ready", b"x" * 4096)
+        # After the first write creates its volumes, a new store delays the next for about 15 s.
+        for path in ("first", "second"):
+            await file_storage.write_object(path, bytes(4096))
     except OSError:
         return False
     return True

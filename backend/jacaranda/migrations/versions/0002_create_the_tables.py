@@ -172,6 +172,53 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "area",
+            sa.Enum(
+                "prices",
+                "people",
+                "money",
+                "settings",
+                name="auditarea",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title_key", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("subject_user_id", sa.Uuid(), nullable=True),
+        sa.Column("amount_cents", sa.Integer(), nullable=True),
+        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_audit_entries_actor_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_user_id"],
+            ["users.id"],
+            name=op.f("fk_audit_entries_subject_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(op.f("ix_audit_entries_actor_id"), "audit_entries", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_entries_area_created_at_id"),
+        "audit_entries",
+        ["area", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_subject_user_id"), "audit_entries", ["subject_user_id"], unique=False
+    )
+    op.create_table(
         "auth_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),

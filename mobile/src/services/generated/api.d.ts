@@ -51,6 +51,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/audit-entries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Audit Entries */
+        get: operations["list_audit_entries"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/signup": {
         parameters: {
             query?: never;
@@ -829,6 +846,24 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/operator-settings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Operator Settings */
+        get: operations["get_operator_settings"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update Operator Settings */
+        patch: operations["update_operator_settings"];
+        trace?: never;
+    };
     "/payment-methods": {
         parameters: {
             query?: never;
@@ -1069,6 +1104,99 @@ export interface paths {
         options?: never;
         head?: never;
         patch?: never;
+        trace?: never;
+    };
+    "/price-items": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Price Items */
+        get: operations["list_price_items"];
+        put?: never;
+        /** Create Price Item */
+        post: operations["create_price_item"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/price-items/fixed-prices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Fixed Prices
+         * @description The item that prices each plan type and key-holding.
+         */
+        get: operations["list_fixed_prices"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/price-items/export": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Export Price Items */
+        get: operations["export_price_items"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/price-items/import": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Import Price Items
+         * @description A dry run lists the file's problems. A real run answers 422 for them and changes nothing.
+         */
+        post: operations["import_price_items"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/price-items/{item_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Price Item */
+        get: operations["get_price_item"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update Price Item */
+        patch: operations["update_price_item"];
         trace?: never;
     };
     "/professionals": {
@@ -1482,6 +1610,93 @@ export interface paths {
         get: operations["get_bank_import"];
         put?: never;
         post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/team": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Team Members */
+        get: operations["list_team_members"];
+        put?: never;
+        /** Invite Team Member */
+        post: operations["invite_team_member"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/team/{user_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Team Member */
+        get: operations["get_team_member"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update Team Member */
+        patch: operations["update_team_member"];
+        trace?: never;
+    };
+    "/team/{user_id}/resend-invitation": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Resend Invitation */
+        post: operations["resend_invitation"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/team/{user_id}/deactivate": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Deactivate Team Member */
+        post: operations["deactivate_team_member"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/team/{user_id}/reactivate": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reactivate Team Member */
+        post: operations["reactivate_team_member"];
         delete?: never;
         options?: never;
         head?: never;
@@ -1932,6 +2147,33 @@ export interface components {
              */
             scheduledAt: string;
         };
+        /**
+         * AuditArea
+         * @enum {string}
+         */
+        AuditArea: "prices" | "people" | "money" | "settings";
+        /** AuditEntryResponse */
+        AuditEntryResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            area: components["schemas"]["AuditArea"];
+            /** Title */
+            title: string;
+            /** Actorname */
+            actorName: string | null;
+            /** Amountcents */
+            amountCents: number | null;
+            /** Changes */
+            changes: components["schemas"]["FieldChange"][];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
         /** BankImportResponse */
         BankImportResponse: {
             /**
@@ -2238,6 +2480,19 @@ export interface components {
          * @enum {string}
          */
         EventFlag: "clock_moved_back" | "assignment_ended";
+        /** FieldChange */
+        FieldChange: {
+            /** Field */
+            field: string;
+            /** Before */
+            before: boolean | number | string | string[] | {
+                [key: string]: string;
+            } | null;
+            /** After */
+            after: boolean | number | string | string[] | {
+                [key: string]: string;
+            } | null;
+        };
         /** FileResponse */
         FileResponse: {
             /**
@@ -2255,6 +2510,16 @@ export interface components {
             width: number | null;
             /** Height */
             height: number | null;
+        };
+        /** FixedPriceResponse */
+        FixedPriceResponse: {
+            usage: components["schemas"]["PriceUsage"];
+            item: components["schemas"]["PriceItemResponse"] | null;
+        };
+        /** FixedPricesResponse */
+        FixedPricesResponse: {
+            /** Items */
+            items: components["schemas"]["FixedPriceResponse"][];
         };
         /** HealthResponse */
         HealthResponse: {
@@ -2293,6 +2558,55 @@ export interface components {
             /** Upcomingvisits */
             upcomingVisits: components["schemas"]["VisitSummary"][];
             catalogue: components["schemas"]["CatalogueResponse"];
+        };
+        /** ImportProblem */
+        ImportProblem: {
+            /** Row */
+            row: number | null;
+            /** Code */
+            code: string;
+            /** Message */
+            message: string;
+        };
+        /** ImportedItem */
+        ImportedItem: {
+            /** Code */
+            code: string;
+            /** Label */
+            label: string;
+            /** Unitcents */
+            unitCents: number;
+            /** Isnew */
+            isNew: boolean;
+            /** Changes */
+            changes: components["schemas"]["FieldChange"][];
+        };
+        /** InvitationInput */
+        InvitationInput: {
+            /**
+             * Role
+             * @enum {string}
+             */
+            role: "crew" | "support";
+            /** Name */
+            name: string;
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /** @default es */
+            locale: components["schemas"]["Locale"];
+            /**
+             * Categories
+             * @default []
+             */
+            categories: components["schemas"]["Category"][];
+            /**
+             * Vetted
+             * @default false
+             */
+            vetted: boolean;
         };
         /**
          * InvoiceAction
@@ -2762,6 +3076,65 @@ export interface components {
          * @enum {string}
          */
         NotificationTopic: "status" | "quotes" | "completed_work" | "messages" | "assignments" | "reminders" | "billing" | "alerts";
+        /**
+         * OperatorSettingsPatch
+         * @description An omitted field keeps its value.
+         */
+        OperatorSettingsPatch: {
+            /** Companyname */
+            companyName?: string | null;
+            /** Companyaddress */
+            companyAddress?: string | null;
+            /** Taxid */
+            taxId?: string | null;
+            /** Phone */
+            phone?: string | null;
+            /** Iban */
+            iban?: string | null;
+            /** Bic */
+            bic?: string | null;
+            /** Creditorid */
+            creditorId?: string | null;
+            /** Calloutcents */
+            calloutCents?: number | null;
+            /** Calloutvatrate */
+            calloutVatRate?: number | null;
+            /** Servicearealat */
+            serviceAreaLat?: number | null;
+            /** Servicearealng */
+            serviceAreaLng?: number | null;
+            /** Servicearearadiuskm */
+            serviceAreaRadiusKm?: number | null;
+        };
+        /** OperatorSettingsResponse */
+        OperatorSettingsResponse: {
+            /** Companyname */
+            companyName: string | null;
+            /** Companyaddress */
+            companyAddress: string | null;
+            /** Taxid */
+            taxId: string | null;
+            /** Phone */
+            phone: string | null;
+            /** Iban */
+            iban: string | null;
+            /** Bic */
+            bic: string | null;
+            /** Creditorid */
+            creditorId: string | null;
+            /** Calloutcents */
+            calloutCents: number | null;
+            /** Calloutvatrate */
+            calloutVatRate: number;
+            /** Servicearealat */
+            serviceAreaLat: number;
+            /** Servicearealng */
+            serviceAreaLng: number;
+            /** Servicearearadiuskm */
+            serviceAreaRadiusKm: number;
+            /** Missingfields */
+            missingFields: string[];
+        };
         /** OwnerAction */
         OwnerAction: {
             kind: components["schemas"]["OwnerActionKind"];
@@ -2800,6 +3173,13 @@ export interface components {
         Page_AccessEventResponse_: {
             /** Items */
             items: components["schemas"]["AccessEventResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[AuditEntryResponse] */
+        Page_AuditEntryResponse_: {
+            /** Items */
+            items: components["schemas"]["AuditEntryResponse"][];
             /** Nextcursor */
             nextCursor: string | null;
         };
@@ -2866,6 +3246,13 @@ export interface components {
             /** Nextcursor */
             nextCursor: string | null;
         };
+        /** Page[PriceItemResponse] */
+        Page_PriceItemResponse_: {
+            /** Items */
+            items: components["schemas"]["PriceItemResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** Page[ProfessionalResponse] */
         Page_ProfessionalResponse_: {
             /** Items */
@@ -2898,6 +3285,13 @@ export interface components {
         Page_SepaBatchResponse_: {
             /** Items */
             items: components["schemas"]["SepaBatchResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[TeamMemberResponse] */
+        Page_TeamMemberResponse_: {
+            /** Items */
+            items: components["schemas"]["TeamMemberResponse"][];
             /** Nextcursor */
             nextCursor: string | null;
         };
@@ -3173,6 +3567,117 @@ export interface components {
             /** Country */
             country: string;
         };
+        /** PriceImportResponse */
+        PriceImportResponse: {
+            /**
+             * Createdcount
+             * @default 0
+             */
+            createdCount: number;
+            /**
+             * Updatedcount
+             * @default 0
+             */
+            updatedCount: number;
+            /**
+             * Unchangedcount
+             * @default 0
+             */
+            unchangedCount: number;
+            /**
+             * Items
+             * @default []
+             */
+            items: components["schemas"]["ImportedItem"][];
+            /**
+             * Ignoredcolumns
+             * @default []
+             */
+            ignoredColumns: string[];
+            /**
+             * Problems
+             * @default []
+             */
+            problems: components["schemas"]["ImportProblem"][];
+        };
+        /** PriceItemInput */
+        PriceItemInput: {
+            /** Code */
+            code: string;
+            /** Label */
+            label: string;
+            /**
+             * Labels
+             * @default {}
+             */
+            labels: {
+                [key: string]: string;
+            };
+            category: components["schemas"]["Category"];
+            /** Unitcents */
+            unitCents: number;
+            /**
+             * Vatrate
+             * @default 21
+             */
+            vatRate: number;
+            /**
+             * Active
+             * @default true
+             */
+            active: boolean;
+            usage?: components["schemas"]["PriceUsage"] | null;
+        };
+        /**
+         * PriceItemPatch
+         * @description An omitted field keeps its value. The code never changes, as quotes and files cite it.
+         */
+        PriceItemPatch: {
+            /** Label */
+            label?: string | null;
+            /** Labels */
+            labels?: {
+                [key: string]: string;
+            } | null;
+            category?: components["schemas"]["Category"] | null;
+            /** Unitcents */
+            unitCents?: number | null;
+            /** Vatrate */
+            vatRate?: number | null;
+            /** Active */
+            active?: boolean | null;
+            usage?: components["schemas"]["PriceUsage"] | null;
+        };
+        /** PriceItemResponse */
+        PriceItemResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Code */
+            code: string;
+            /** Label */
+            label: string;
+            /** Labels */
+            labels: {
+                [key: string]: string;
+            };
+            category: components["schemas"]["Category"];
+            /** Unitcents */
+            unitCents: number;
+            /** Vatrate */
+            vatRate: number;
+            /** Active */
+            active: boolean;
+            usage: components["schemas"]["PriceUsage"] | null;
+        };
+        /**
+         * PriceUsage
+         * @description A service with a fixed price, which one item of the price list sets.
+         * @enum {string}
+         */
+        PriceUsage: "pool_plan" | "garden_plan" | "inspection_plan" | "home_check" | "key_holding";
         /** ProfessionalDetailResponse */
         ProfessionalDetailResponse: {
             /**
@@ -3635,6 +4140,53 @@ export interface components {
             /** Confidence */
             confidence: number;
         };
+        /**
+         * TeamMemberAction
+         * @enum {string}
+         */
+        TeamMemberAction: "resend_invitation" | "deactivate" | "reactivate";
+        /**
+         * TeamMemberPatch
+         * @description An omitted field keeps its value. All but `name` apply to crew only.
+         */
+        TeamMemberPatch: {
+            /** Name */
+            name?: string | null;
+            /** Categories */
+            categories?: components["schemas"]["Category"][] | null;
+            /** Languages */
+            languages?: string[] | null;
+            /** Bio */
+            bio?: string | null;
+            /** Vetted */
+            vetted?: boolean | null;
+            /** Photokey */
+            photoKey?: string | null;
+        };
+        /** TeamMemberResponse */
+        TeamMemberResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            role: components["schemas"]["Role"];
+            /** Name */
+            name: string;
+            /** Email */
+            email: string;
+            status: components["schemas"]["TeamMemberStatus"];
+            professional: components["schemas"]["ProfessionalResponse"] | null;
+            /** Openvisitcount */
+            openVisitCount: number;
+            /** Allowedactions */
+            allowedActions: components["schemas"]["TeamMemberAction"][];
+        };
+        /**
+         * TeamMemberStatus
+         * @enum {string}
+         */
+        TeamMemberStatus: "invited" | "active" | "deactivated";
         /** ThreadInput */
         ThreadInput: {
             /** Subject */
@@ -4202,6 +4754,48 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_VisitAccess_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_audit_entries: {
+        parameters: {
+            query?: {
+                area?: components["schemas"]["AuditArea"] | null;
+                limit?: number;
+                cursor?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_AuditEntryResponse_"];
                 };
             };
             /** @description Client Error */
@@ -6394,6 +6988,86 @@ export interface operations {
             };
         };
     };
+    get_operator_settings: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OperatorSettingsResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_operator_settings: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OperatorSettingsPatch"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OperatorSettingsResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     list_payment_methods: {
         parameters: {
             query?: {
@@ -6997,6 +7671,302 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_price_items: {
+        parameters: {
+            query?: {
+                category?: components["schemas"]["Category"] | null;
+                search?: string;
+                limit?: number;
+                cursor?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_PriceItemResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_price_item: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PriceItemInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PriceItemResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_fixed_prices: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FixedPricesResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    export_price_items: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv; charset=utf-8": unknown;
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    import_price_items: {
+        parameters: {
+            query?: {
+                dryRun?: boolean;
+            };
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": {
+                    /** Format: binary */
+                    file: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PriceImportResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_price_item: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                item_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PriceItemResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_price_item: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                item_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PriceItemPatch"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PriceItemResponse"];
+                };
             };
             /** @description Client Error */
             "4XX": {
@@ -8265,6 +9235,301 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["BankImportResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_team_members: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_TeamMemberResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    invite_team_member: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["InvitationInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TeamMemberResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_team_member: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TeamMemberResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_team_member: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TeamMemberPatch"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TeamMemberResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    resend_invitation: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TeamMemberResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deactivate_team_member: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TeamMemberResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    reactivate_team_member: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TeamMemberResponse"];
                 };
             };
             /** @description Client Error */
