@@ -29,7 +29,7 @@ REQUESTS = {
         "The pool turned green after a week of rain."),
     "declined": ("El Olivar", Category.GARDEN, {"GAR-PALM": 4},
         "Four tall palms by the drive need pruning."),
-    "cancelled": ("Casa Lucía", Category.PLUMBING, {},
+    "cancelled": ("Casa Lucía", Category.PLUMBING, {"PLU-DRAIN": 1},
         "The downstairs basin drains slowly."),
     "expired_quote": ("Casa Lucía", Category.HANDYMAN, {"HAN-HOUR": 4},
         "Sand and repaint the street-side shutters."),
@@ -113,7 +113,7 @@ async def insert_closed_requests(seeder: Seeder) -> None:
         await job.approve_work(get_working_time(workday, 19, 12), rating, comment)
     job = await create_quoted_job(seeder, "declined", -15)
     await job.decline_quote(get_working_time(-14, 18, 40))
-    job = await create_submitted_job(seeder, "cancelled", get_working_time(-9, 17, 31))
+    job = await create_scheduled_job(seeder, "cancelled", -9, get_working_time(-7, 12))
     await job.cancel_request(get_working_time(-8, 8, 50))
 
 

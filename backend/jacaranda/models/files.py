@@ -12,6 +12,8 @@ class FilePurpose(StrEnum):
     PHOTO = "photo"
     DOCUMENT = "document"
     CHAT = "chat"
+    # Created by the server, never uploaded.
+    EXPORT = "export"
 
 
 class StoredFile(Record):

@@ -15,7 +15,7 @@ from jacaranda.services.outbox import enqueue_side_effect
 
 router = APIRouter(prefix="/files", tags=["files"])
 
-PURPOSES = [purpose.value for purpose in FilePurpose]
+PURPOSES = [purpose.value for purpose in files.MAX_FILE_BYTES]
 
 
 @router.post(

@@ -21,6 +21,7 @@ class VisitAction(StrEnum):
     REASSIGN = "reassign"
     BOOK_FOLLOW_UP = "book_follow_up"
     REVIEW_CHECK_IN = "review_check_in"
+    CANCEL = "cancel"
 
 
 class AssignmentInput(ApiModel):
@@ -62,6 +63,7 @@ class VisitSummary(ApiModel):
 
 
 class VisitDetail(VisitSummary):
+    owner_id: UUID
     request: VisitRequestSummary | None
     professional: ProfessionalResponse | None
     check_in: CheckInResponse | None

@@ -20,6 +20,7 @@ from jacaranda.schemas.visits import ApprovalInput
 from jacaranda.services import job_notifications as notifications
 from jacaranda.services.context import Actor, Context
 from jacaranda.services.due_records import find_due_record
+from jacaranda.services.events import publish_invalidation
 from jacaranda.services.invoices import issue_invoice
 from jacaranda.services.job_notifications import notify_visit_crew, notify_visit_owner
 from jacaranda.services.notifications import notify_user
@@ -78,6 +79,7 @@ async def _log_and_invoice(context: Context, visit: Visit, request: ServiceReque
             date=service_date,
         )
     )
+    publish_invalidation(context, "properties", visit.property_id, [visit.owner_id])
     await issue_invoice(
         context,
         owner,

@@ -42,6 +42,7 @@ def _decode_upright(content: bytes) -> Image.Image:
     if upright.has_transparency_data:
         background = Image.new("RGBA", upright.size, "white")
         upright = Image.alpha_composite(background, upright.convert("RGBA"))
+    upright.info.clear()
     return upright.convert("RGB")
 
 

@@ -93,7 +93,7 @@ def _select_visit_details() -> Select[*tuple[Any, ...]]:
     )
 
 
-async def _load_evidence(
+async def load_evidence(
     context: Context, model: type[EvidenceT], visit_ids: Sequence[UUID]
 ) -> defaultdict[UUID, list[EvidenceT]]:
     statement = select(model).where(model.visit_id.in_(visit_ids))
@@ -155,9 +155,9 @@ async def _build_visit_details(
     if not rows:
         return []
     visit_ids = [row.Visit.id for row in rows]
-    check_ins = await _load_evidence(context, CheckIn, visit_ids)
-    events = await _load_evidence(context, VisitEvent, visit_ids)
-    photos = await _load_evidence(context, Photo, visit_ids)
+    check_ins = await load_evidence(context, CheckIn, visit_ids)
+    events = await load_evidence(context, VisitEvent, visit_ids)
+    photos = await load_evidence(context, Photo, visit_ids)
     may_see_prices = actor.role is not Role.CREW
 
     def build_visit_detail(row: AnyRow) -> VisitDetail:

@@ -47,6 +47,19 @@ class Job:
         body = {"type": event_type, "at": self.harness.now.isoformat(), "photoKey": photo_key}
         return await self.crew.post(f"/visits/{self.visit_id}/events", body | overrides)
 
+    async def post_abandonment(self):
+        photo_key = await create_photo(self.crew)
+        body = {"reason": "No access", "at": self.harness.now.isoformat(), "photoKey": photo_key}
+        return await self.crew.post(f"/visits/{self.visit_id}/abandon", body)
+
+    async def post_revision(self, reason="It still hums"):
+        path = f"/visits/{self.visit_id}/request-revision"
+        return await self.owner.post(path, {"reason": reason})
+
+    async def book_visit(self):
+        path = f"/requests/{self.request_id}/visits"
+        self.visit_id = read_body(await self.agent.post(path, self.build_assignment()))["id"]
+
 
 async def build_request_input(owner, property_id, **overrides):
     return {
@@ -82,8 +95,7 @@ async def create_accepted_job(harness, **options):
 
 async def create_scheduled_job(harness, **options):
     job = await create_accepted_job(harness, **options)
-    response = await job.agent.post(f"/requests/{job.request_id}/visits", job.build_assignment())
-    job.visit_id = read_body(response)["id"]
+    await job.book_visit()
     return job
 
 
@@ -103,4 +115,10 @@ async def create_finished_job(harness, **options):
 async def create_approved_job(harness, **options):
     job = await create_finished_job(harness, **options)
     read_body(await job.owner.post(f"/visits/{job.visit_id}/approve"))
+    return job
+
+
+async def create_revised_job(harness, **options):
+    job = await create_finished_job(harness, **options)
+    read_body(await job.post_revision())
     return job
