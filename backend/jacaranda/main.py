@@ -20,11 +20,8 @@ from jacaranda.services.context import Runtime
 
 @asynccontextmanager
 async def open_runtime(settings: Settings, gateways: Gateways) -> AsyncIterator[Runtime]:
-    database = Database(settings.database_url, settings.database_pool_size)
-    try:
+    async with Database(settings.database_url, settings.database_pool_size) as database:
         yield Runtime(settings, gateways, database)
-    finally:
-        await database.engine.dispose()
 
 
 @asynccontextmanager

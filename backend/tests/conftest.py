@@ -33,9 +33,8 @@ async def database_url():
 
 @pytest.fixture(scope="session")
 async def database(database_url):
-    database = Database(database_url, pool_size=10)
-    yield database
-    await database.engine.dispose()
+    async with Database(database_url, pool_size=10) as database:
+        yield database
 
 
 @pytest.fixture(scope="session")

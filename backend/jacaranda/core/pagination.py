@@ -10,12 +10,14 @@ from typing import Annotated, Any
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, literal, tuple_
+from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
+from jacaranda.core.database import CompiledStatement, Database
 from jacaranda.core.errors import InvalidInputError
 
+AnySelect = Select[*tuple[Any, ...]]
 SortColumn = ColumnElement[Any] | QueryableAttribute[Any]
 
 # An edited cursor could hold values that PostgreSQL refuses.
@@ -40,7 +42,8 @@ def _get_type_adapter(annotation: Any) -> TypeAdapter[Any]:
     return TypeAdapter(annotation)
 
 
-def _decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> ColumnElement[Any]:
+def _decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> dict[str, object]:
+    """Return the values of the placeholders that `_select_page` adds."""
     python_types = [column.type.python_type for column in sort_columns]
     value_types = tuple(_STORABLE_TYPES.get(each, each) for each in python_types)
     adapter = _get_type_adapter(GenericAlias(tuple, value_types))
@@ -49,13 +52,40 @@ def _decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> ColumnEle
     except ValueError as error:
         detail = f"cursor={cursor!r} was not issued by this list"
         raise InvalidInputError("invalid_cursor", detail, "cursor") from error
-    pairs = zip(values, sort_columns, strict=True)
-    return tuple_(*(literal(value, column.type) for value, column in pairs))
+    return {f"cursor_{index}": value for index, value in enumerate(values)}
+
+
+def _encode_cursor(sort_values: Sequence[object]) -> str:
+    return urlsafe_b64encode(to_json(sort_values)).decode()
+
+
+def _build_page_parameters(
+    page: PageQuery, sort_columns: Sequence[SortColumn]
+) -> dict[str, object]:
+    cursor_parameters = _decode_cursor(page.cursor, sort_columns) if page.cursor else {}
+    return {"page_row_count": page.limit + 1, **cursor_parameters}
+
+
+def _select_page(
+    statement: AnySelect, sort_columns: Sequence[SortColumn], *, descending: bool, has_cursor: bool
+) -> AnySelect:
+    if has_cursor:
+        placeholders = [
+            bindparam(f"cursor_{index}", type_=column.type)
+            for index, column in enumerate(sort_columns)
+        ]
+        sort_key, last_sort_key = tuple_(*sort_columns), tuple_(*placeholders)
+        statement = statement.where(
+            sort_key < last_sort_key if descending else sort_key > last_sort_key
+        )
+    return statement.order_by(
+        *(column.desc() if descending else column.asc() for column in sort_columns)
+    ).limit(bindparam("page_row_count", type_=Integer))
 
 
 async def fetch_page(
     session: AsyncSession,
-    statement: Select[*tuple[Any, ...]],
+    statement: AnySelect,
     page: PageQuery,
     sort_columns: Sequence[SortColumn],
     *,
@@ -66,18 +96,39 @@ async def fetch_page(
     `sort_columns` must be non-null, unique together and covered by an index. Their values are
     appended to each row.
     """
-    if page.cursor:
-        sort_key, last_sort_key = tuple_(*sort_columns), _decode_cursor(page.cursor, sort_columns)
-        statement = statement.where(
-            sort_key < last_sort_key if descending else sort_key > last_sort_key
-        )
+    statement = statement.add_columns(*(column.label(None) for column in sort_columns))
     result = await session.execute(
-        statement.add_columns(*(column.label(None) for column in sort_columns))
-        .order_by(*(column.desc() if descending else column.asc() for column in sort_columns))
-        .limit(page.limit + 1)
+        _select_page(statement, sort_columns, descending=descending, has_cursor=bool(page.cursor)),
+        _build_page_parameters(page, sort_columns),
     )
     rows = result.all()
     if len(rows) <= page.limit:
         return rows, None
-    last_values = rows[page.limit - 1][-len(sort_columns) :]
-    return rows[: page.limit], urlsafe_b64encode(to_json(last_values)).decode()
+    return rows[: page.limit], _encode_cursor(rows[page.limit - 1][-len(sort_columns) :])
+
+
+class CompiledList:
+    """`fetch_page` for `Database.fetch_rows`. `statement` selects its sort columns by name."""
+
+    def __init__(
+        self, statement: AnySelect, sort_columns: Sequence[SortColumn], *, descending: bool = True
+    ) -> None:
+        self._sort_columns = sort_columns
+        self._first_page, self._next_page = (
+            CompiledStatement(
+                _select_page(statement, sort_columns, descending=descending, has_cursor=has_cursor)
+            )
+            for has_cursor in (False, True)
+        )
+
+    async def fetch_page(
+        self, database: Database, page: PageQuery, **parameters: object
+    ) -> dict[str, Any]:
+        """Return the fields of a `Page`, with each item as a dictionary."""
+        statement = self._next_page if page.cursor else self._first_page
+        parameters |= _build_page_parameters(page, self._sort_columns)
+        rows, next_cursor = await database.fetch_rows(statement, **parameters), None
+        if len(rows) > page.limit:
+            rows.pop()
+            next_cursor = _encode_cursor([rows[-1][str(each.key)] for each in self._sort_columns])
+        return {"items": rows, "next_cursor": next_cursor}

@@ -3,6 +3,7 @@
 import logging
 from http import HTTPStatus
 
+import asyncpg
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -56,8 +57,10 @@ def register_error_handlers(app: FastAPI) -> None:
         return _build_unavailable_response(error)
 
     @app.exception_handler(exc.DBAPIError)
-    async def handle_database_error(_: Request, error: exc.DBAPIError) -> JSONResponse:
-        sqlstate = getattr(error.orig, "sqlstate", None) or ""
-        if error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES):
+    @app.exception_handler(asyncpg.PostgresError)
+    async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
+        sqlstate = getattr(getattr(error, "orig", error), "sqlstate", None) or ""
+        is_disconnect = isinstance(error, exc.DBAPIError) and error.connection_invalidated
+        if is_disconnect or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES):
             return _build_unavailable_response(error)
         raise error

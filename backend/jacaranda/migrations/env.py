@@ -2,9 +2,8 @@ import asyncio
 
 from alembic import context
 from sqlalchemy import Connection, NullPool
-from sqlalchemy.ext.asyncio import create_async_engine
 
-from jacaranda.core.database import build_driver_url
+from jacaranda.core.database import create_engine
 from jacaranda.core.settings import DatabaseSettings
 from jacaranda.models.base import load_metadata
 
@@ -16,7 +15,7 @@ def apply_migrations(connection: Connection) -> None:
 
 
 async def connect_and_migrate(database_url: str) -> None:
-    engine = create_async_engine(build_driver_url(database_url), poolclass=NullPool)
+    engine = create_engine(database_url, poolclass=NullPool)
     async with engine.connect() as connection:
         await connection.run_sync(apply_migrations)
 

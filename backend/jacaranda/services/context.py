@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Text, func, literal, select
+from sqlalchemy import Text, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,6 +17,9 @@ from jacaranda.gateways import Gateways
 from jacaranda.models.users import Role
 
 EVENT_CHANNEL = "jacaranda_events"
+_NOTIFY = select(
+    func.pg_notify(EVENT_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
 
 
 @dataclass(frozen=True)
@@ -58,8 +61,7 @@ class Runtime:
             context = Context(self, session, self.gateways.clock.get_current_time())
             yield context
             if context.event_payloads:
-                payloads = func.unnest(literal(context.event_payloads, ARRAY(Text)))
-                await session.execute(select(func.pg_notify(EVENT_CHANNEL, payloads)))
+                await session.execute(_NOTIFY, {"payloads": context.event_payloads})
             await session.commit()
         if self.committed_message_ids is not None:
             self.committed_message_ids.extend(context.outbox_message_ids)

@@ -1,18 +1,19 @@
 """Uploads, their links to records, and who may download them."""
 
-import asyncio
 from collections.abc import Collection
+from functools import cache
 from pathlib import PurePosixPath
 from uuid import UUID
 
 import filetype
-from sqlalchemy import delete, exists, or_, select
+from sqlalchemy import Select, bindparam, delete, exists, or_, select
 
 from jacaranda.core.errors import InvalidInputError, NotFoundError, TooLargeError
 from jacaranda.models.files import FileAttachment, FilePurpose, StoredFile
 from jacaranda.models.properties import Property
 from jacaranda.models.requests import ServiceRequest
 from jacaranda.models.threads import ChatThread
+from jacaranda.models.users import Role
 from jacaranda.models.visits import Visit
 from jacaranda.services import scopes
 from jacaranda.services.context import Actor, Context, Runtime
@@ -28,6 +29,10 @@ MAX_FILE_BYTES = {
 }
 MAX_FILE_NAME_LENGTH = 255
 PDF_MIME_TYPE = "application/pdf"
+
+_SELECT_OWN_FILES = select(StoredFile).where(
+    StoredFile.id.in_(bindparam("file_keys")), StoredFile.uploader_id == bindparam("actor_id")
+)
 
 
 def get_storage_path(file_key: UUID, *, thumbnail: bool = False) -> str:
@@ -70,7 +75,7 @@ async def store_upload(
         created_at=context.now,
     )
     if stored_file.mime in IMAGE_MIME_TYPES:
-        image = await asyncio.to_thread(render_image, content)
+        image = await render_image(content)
         stored_file.width, stored_file.height = image.width, image.height
         thumbnail_path = get_storage_path(stored_file.id, thumbnail=True)
         await storage.write_object(thumbnail_path, image.thumbnail)
@@ -104,18 +109,27 @@ def build_file_scope(actor: Actor) -> scopes.Scope:
     )
 
 
+@cache
+def _select_visible_file(role: Role) -> Select[StoredFile]:
+    scope = build_file_scope(scopes.create_placeholder_actor(role))
+    return select(StoredFile).where(StoredFile.id == bindparam("file_key"), scope)
+
+
 async def get_file(context: Context, actor: Actor, file_key: UUID) -> StoredFile:
-    return await scopes.get_scoped_record(context, StoredFile, file_key, build_file_scope(actor))
+    parameters = {"file_key": file_key, "actor_id": actor.id}
+    stored_file = await context.session.scalar(_select_visible_file(actor.role), parameters)
+    if stored_file is None:
+        raise NotFoundError("StoredFile", file_key)
+    return stored_file
 
 
 async def get_own_files(
     context: Context, actor: Actor, file_keys: Collection[UUID], purpose: FilePurpose
 ) -> list[StoredFile]:
     """Return the uploads in `file_keys`, which must all be by `actor` and for `purpose`."""
-    statement = select(StoredFile).where(
-        StoredFile.id.in_(file_keys), StoredFile.uploader_id == actor.id
-    )
-    files_by_key = {file.id: file for file in await context.session.scalars(statement)}
+    parameters = {"file_keys": list(file_keys), "actor_id": actor.id}
+    stored_files = await context.session.scalars(_SELECT_OWN_FILES, parameters)
+    files_by_key = {file.id: file for file in stored_files}
     for file_key in file_keys:
         if file_key not in files_by_key:
             raise NotFoundError("StoredFile", file_key)

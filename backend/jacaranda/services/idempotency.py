@@ -2,7 +2,7 @@ from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 from sqlalchemy.dialects.postgresql import insert
 
 from jacaranda.core.errors import InvalidInputError
@@ -12,6 +12,17 @@ from jacaranda.services.context import Context
 
 # A write that returns the id of the record that it created or changed.
 Command = Callable[[], Awaitable[UUID]]
+
+_KEY_VALUES: dict[str, object] = {
+    name: bindparam(f"key_{name}") for name in ("user_id", "path", "key")
+}
+_INSERT_KEY = (
+    insert(IdempotencyRecord)
+    .values(_KEY_VALUES)
+    .on_conflict_do_nothing()
+    .returning(IdempotencyRecord.user_id)
+)
+_UPDATE_KEY = update(IdempotencyRecord).filter_by(**_KEY_VALUES)
 
 
 @dataclass(frozen=True)
@@ -28,23 +39,19 @@ async def run_command_once(
 
     The key is inserted first, so a concurrent repeat waits for this transaction to end.
     """
-    session = context.session
-    primary_key = {"user_id": key.user_id, "path": key.path, "key": key.key}
+    connection = await context.session.connection()
+    key_parameters = {f"key_{name}": value for name, value in vars(key).items()}
     input_digest = calculate_keyed_digest(context.runtime.settings, canonical_input)
-    is_first_call = await session.scalar(
-        insert(IdempotencyRecord)
-        .values(**primary_key, input_digest=input_digest, created_at=context.now)
-        .on_conflict_do_nothing()
-        .returning(IdempotencyRecord.user_id)
+    is_first_call = await connection.scalar(
+        _INSERT_KEY, key_parameters | {"input_digest": input_digest, "created_at": context.now}
     )
     if is_first_call:
         record_id = await command()
-        await session.execute(
-            update(IdempotencyRecord).filter_by(**primary_key).values(record_id=record_id)
-        )
+        await context.session.flush()
+        await connection.execute(_UPDATE_KEY, key_parameters | {"record_id": record_id})
         return record_id
 
-    earlier_call = await session.get_one(IdempotencyRecord, primary_key)
+    earlier_call = await context.session.get_one(IdempotencyRecord, vars(key))
     if earlier_call.input_digest != input_digest or earlier_call.record_id is None:
         detail = f"Idempotency-Key={key.key!r} was already used on {key.path} with another input"
         raise InvalidInputError("idempotency_key_reused", detail)

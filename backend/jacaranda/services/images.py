@@ -1,5 +1,7 @@
-"""Image decoding. These functions are CPU-bound: call them in a thread."""
+"""Image decoding."""
 
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -15,6 +17,8 @@ JPEG_QUALITY = 85
 IMAGE_MIME_TYPES = {"image/jpeg", "image/png", "image/webp", "image/gif", "image/heic"}
 
 register_heif_opener()
+# Decoding the largest image takes hundreds of megabytes, so a worker decodes one at a time.
+_image_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
 
 
 @dataclass(frozen=True)
@@ -46,7 +50,7 @@ def _decode_upright(content: bytes) -> Image.Image:
     return upright.convert("RGB")
 
 
-def render_image(content: bytes) -> RenderedImage:
+def _render_image(content: bytes) -> RenderedImage:
     try:
         image = _decode_upright(content)
     except Image.DecompressionBombError as error:
@@ -57,3 +61,7 @@ def render_image(content: bytes) -> RenderedImage:
     thumbnail = image.copy()
     thumbnail.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
     return RenderedImage(_encode_jpeg(image), _encode_jpeg(thumbnail), image.width, image.height)
+
+
+async def render_image(content: bytes) -> RenderedImage:
+    return await asyncio.get_running_loop().run_in_executor(_image_executor, _render_image, content)

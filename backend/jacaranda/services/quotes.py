@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import BindParameter, Select, select, update
 
 from jacaranda.core.clock import get_business_date
 from jacaranda.core.errors import ConflictError, InvalidInputError, NotFoundError
@@ -61,11 +61,9 @@ async def get_quote(context: Context, actor: Actor, quote_id: UUID) -> QuoteResp
     return build_quote_response(context, actor, quote)
 
 
-async def find_latest_quote(context: Context, request_id: UUID) -> Quote | None:
+def select_latest_quote(request_id: UUID | BindParameter[UUID]) -> Select[Quote]:
     statement = select(Quote).filter_by(request_id=request_id)
-    return await context.session.scalar(
-        statement.order_by(Quote.sent_at.desc(), Quote.id.desc()).limit(1)
-    )
+    return statement.order_by(Quote.sent_at.desc(), Quote.id.desc()).limit(1)
 
 
 async def _price_lines(context: Context, form: QuoteInput) -> list[PricedLine]:
@@ -166,7 +164,7 @@ async def decline_quote(context: Context, owner: Actor, quote_id: UUID) -> UUID:
 
 async def request_new_quote(context: Context, owner: Actor, request_id: UUID) -> UUID:
     request = await lock_request(context, owner, request_id)
-    quote = await find_latest_quote(context, request_id)
+    quote = await context.session.scalar(select_latest_quote(request_id))
     if quote is None or get_quote_status(quote, context.now) is not QuoteStatus.EXPIRED:
         raise build_state_error(request, "get a new quote unless its quote has expired")
     change_request_status(context, request, RequestStatus.SUBMITTED)

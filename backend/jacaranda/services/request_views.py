@@ -1,15 +1,16 @@
 """Reads of service requests."""
 
 from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Text, any_, bindparam, select
 
 from jacaranda.core.errors import NotFoundError
-from jacaranda.core.pagination import PageQuery, fetch_page
+from jacaranda.core.pagination import AnySelect, CompiledList, PageQuery
 from jacaranda.models.professionals import Professional
 from jacaranda.models.properties import Property
-from jacaranda.models.quotes import QuoteStatus
+from jacaranda.models.quotes import Quote, QuoteStatus
 from jacaranda.models.requests import RequestStatus, RequestStatusChange, ServiceRequest
 from jacaranda.models.threads import ChatThread
 from jacaranda.models.users import Role, User
@@ -20,9 +21,9 @@ from jacaranda.schemas.requests import RequestAction, RequestDetail, RequestSumm
 from jacaranda.schemas.visits import VisitAction, VisitDetail
 from jacaranda.services.approvals import MIN_CLOSABLE_REVISION_COUNT
 from jacaranda.services.context import Actor, Context
-from jacaranda.services.quotes import build_quote_response, find_latest_quote
+from jacaranda.services.quotes import build_quote_response, select_latest_quote
 from jacaranda.services.requests import is_cancellable
-from jacaranda.services.scopes import build_request_scope
+from jacaranda.services.scopes import build_request_scope, create_placeholder_actor
 from jacaranda.services.visit_views import find_visit_details
 
 _SELECT_SUMMARIES = select(
@@ -38,6 +39,18 @@ _SELECT_SUMMARIES = select(
 ).join(Property)
 
 
+@cache
+def _compile_request_list(role: Role, *, by_status: bool, by_owner: bool) -> CompiledList:
+    statement = _SELECT_SUMMARIES.where(build_request_scope(create_placeholder_actor(role)))
+    if by_status:
+        statement = statement.where(
+            ServiceRequest.status == any_(bindparam("statuses", type_=ARRAY(Text)))
+        )
+    if by_owner:
+        statement = statement.where(ServiceRequest.owner_id == bindparam("owner_id"))
+    return CompiledList(statement, [ServiceRequest.id])
+
+
 async def list_requests(
     context: Context,
     actor: Actor,
@@ -45,13 +58,13 @@ async def list_requests(
     statuses: Sequence[RequestStatus],
     owner_id: UUID | None,
 ) -> Page[RequestSummary]:
-    statement = _SELECT_SUMMARIES.where(build_request_scope(actor))
-    if statuses:
-        statement = statement.where(ServiceRequest.status.in_(statuses))
-    if owner_id:
-        statement = statement.where(ServiceRequest.owner_id == owner_id)
-    rows, next_cursor = await fetch_page(context.session, statement, page, [ServiceRequest.id])
-    return Page(items=[RequestSummary.model_validate(row) for row in rows], next_cursor=next_cursor)
+    request_list = _compile_request_list(
+        actor.role, by_status=bool(statuses), by_owner=bool(owner_id)
+    )
+    fields = await request_list.fetch_page(
+        context.runtime.database, page, actor_id=actor.id, statuses=statuses, owner_id=owner_id
+    )
+    return Page[RequestSummary].model_validate(fields)
 
 
 def _list_allowed_actions(
@@ -81,28 +94,36 @@ def _list_allowed_actions(
     return [action for action, is_allowed in conditions.items() if is_allowed]
 
 
-async def get_request_detail(context: Context, actor: Actor, request_id: UUID) -> RequestDetail:
-    result = await context.session.execute(
-        select(ServiceRequest, User.name, ChatThread.id, Professional)
+@cache
+def _select_request_detail(role: Role) -> AnySelect:
+    """Select one row for each status change of the request, oldest first."""
+    latest_quote_id = select_latest_quote(bindparam("request_id")).with_only_columns(Quote.id)
+    return (
+        select(ServiceRequest, User.name, ChatThread.id, Professional, Quote, RequestStatusChange)
+        .select_from(ServiceRequest)
         .join(User, User.id == ServiceRequest.owner_id)
         .join(ChatThread, ChatThread.request_id == ServiceRequest.id)
         .outerjoin(Professional, Professional.id == ServiceRequest.preferred_pro_id)
-        .where(ServiceRequest.id == request_id, build_request_scope(actor))
+        .outerjoin(Quote, Quote.id == latest_quote_id.correlate(None).scalar_subquery())
+        .join(RequestStatusChange, RequestStatusChange.request_id == ServiceRequest.id)
+        .where(ServiceRequest.id == bindparam("request_id"))
+        .where(build_request_scope(create_placeholder_actor(role)))
+        .order_by(RequestStatusChange.at, RequestStatusChange.id)
     )
-    row = result.first()
-    if row is None:
+
+
+async def get_request_detail(context: Context, actor: Actor, request_id: UUID) -> RequestDetail:
+    result = await context.session.execute(
+        _select_request_detail(actor.role), {"request_id": request_id, "actor_id": actor.id}
+    )
+    rows = result.all()
+    if not rows:
         raise NotFoundError("ServiceRequest", request_id)
-    request, owner_name, thread_id, preferred_professional = row
-    latest_quote = await find_latest_quote(context, request_id)
+    request, owner_name, thread_id, preferred_professional, latest_quote, _ = rows[0]
     quote = build_quote_response(context, actor, latest_quote) if latest_quote else None
     visits = []
     if quote and quote.status is QuoteStatus.ACCEPTED:
         visits = await find_visit_details(context, actor, Visit.request_id == request_id)
-    status_history = await context.session.scalars(
-        select(RequestStatusChange)
-        .filter_by(request_id=request_id)
-        .order_by(RequestStatusChange.at, RequestStatusChange.id)
-    )
     return RequestDetail.model_validate(
         get_record_fields(RequestDetail, request)
         | {
@@ -112,7 +133,7 @@ async def get_request_detail(context: Context, actor: Actor, request_id: UUID) -
             "preferred_professional": preferred_professional,
             "quote": quote,
             "visits": visits,
-            "status_history": status_history.all(),
+            "status_history": [row.RequestStatusChange for row in rows],
             "invoice": next((visit.invoice for visit in visits if visit.invoice), None),
             "allowed_actions": _list_allowed_actions(actor, request, quote, visits),
         }

@@ -1,12 +1,13 @@
 """Authorization as query conditions: each function matches the rows that `actor` may see."""
 
-from typing import TypeVar
+from typing import TypeVar, cast
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, false, or_, select, true
+from sqlalchemy import ColumnElement, Select, Uuid, bindparam, exists, false, or_, select, true
 from sqlalchemy.orm import aliased
 
 from jacaranda.core.errors import NotFoundError
+from jacaranda.core.localization import Locale
 from jacaranda.models.base import Record
 from jacaranda.models.properties import Property
 from jacaranda.models.requests import ServiceRequest
@@ -17,6 +18,11 @@ from jacaranda.services.context import Actor, Context
 
 RecordT = TypeVar("RecordT", bound=Record)
 Scope = ColumnElement[bool]
+
+
+def create_placeholder_actor(role: Role) -> Actor:
+    """Return an actor whose id is the parameter `actor_id`, for a statement that is built once."""
+    return Actor(cast(UUID, bindparam("actor_id", type_=Uuid)), role, Locale.ENGLISH)
 
 
 async def get_scoped_record(

@@ -3,11 +3,12 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
+from functools import cache
 from itertools import pairwise
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Row, Select, func, select
+from sqlalchemy import Row, Select, bindparam, func, select
 from sqlalchemy.orm import aliased
 
 from jacaranda.core.clock import get_business_day_start
@@ -43,6 +44,7 @@ EvidenceT = TypeVar("EvidenceT", bound=VisitEvidence)
 AnyRow = Row[*tuple[Any, ...]]
 
 
+@cache
 def select_visit_summaries() -> Select[Visit, str, str]:
     return (
         select(Visit, ServiceRequest.description, User.name.label("crew_name"))
@@ -68,6 +70,7 @@ def build_visit_summary(context: Context, row: AnyRow) -> VisitSummary:
     return VisitSummary.model_validate(_get_summary_fields(context, row))
 
 
+@cache
 def _select_visit_details() -> Select[*tuple[Any, ...]]:
     previous_visit = aliased(Visit)
     is_accepted_quote = (Quote.request_id == Visit.request_id) & (
@@ -93,12 +96,19 @@ def _select_visit_details() -> Select[*tuple[Any, ...]]:
     )
 
 
+@cache
+def _select_evidence(model: type[VisitEvidence]) -> Select[Any]:
+    statement = select(model).where(model.visit_id.in_(bindparam("visit_ids")))
+    return statement.order_by(model.received_at, model.id)
+
+
 async def load_evidence(
     context: Context, model: type[EvidenceT], visit_ids: Sequence[UUID]
 ) -> defaultdict[UUID, list[EvidenceT]]:
-    statement = select(model).where(model.visit_id.in_(visit_ids))
     evidence_by_visit = defaultdict(list)
-    for evidence in await context.session.scalars(statement.order_by(model.received_at, model.id)):
+    for evidence in await context.session.scalars(
+        _select_evidence(model), {"visit_ids": visit_ids}
+    ):
         evidence_by_visit[evidence.visit_id].append(evidence)
     return evidence_by_visit
 

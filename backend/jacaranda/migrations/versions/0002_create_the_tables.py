@@ -382,7 +382,15 @@ def upgrade() -> None:
         sa.Column("uploader_id", sa.Uuid(), nullable=True),
         sa.Column(
             "purpose",
-            sa.Enum("photo", "document", "chat", name="filepurpose", native_enum=False, length=40),
+            sa.Enum(
+                "photo",
+                "document",
+                "chat",
+                "export",
+                name="filepurpose",
+                native_enum=False,
+                length=40,
+            ),
             nullable=False,
         ),
         sa.Column("name", sa.Text(), nullable=False),

@@ -4444,7 +4444,7 @@ export interface components {
          * VisitAction
          * @enum {string}
          */
-        VisitAction: "approve" | "request_revision" | "reassign" | "book_follow_up" | "review_check_in";
+        VisitAction: "approve" | "request_revision" | "reassign" | "book_follow_up" | "review_check_in" | "cancel";
         /** VisitDetail */
         VisitDetail: {
             /**
@@ -4474,6 +4474,11 @@ export interface components {
             isOverdue: boolean;
             /** Approvaldueat */
             approvalDueAt: string | null;
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
             request: components["schemas"]["VisitRequestSummary"] | null;
             professional: components["schemas"]["ProfessionalResponse"] | null;
             checkIn: components["schemas"]["CheckInResponse"] | null;
