@@ -1,19 +1,24 @@
 """Booking, assigning and cancelling visits."""
 
-from datetime import datetime
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select, true, update
 
-from jacaranda.core.clock import get_business_date
-from jacaranda.core.errors import InvalidInputError
+from jacaranda.core.clock import BUSINESS_TIME_ZONE, get_business_date, get_business_day_start
+from jacaranda.core.errors import ConflictError, InvalidInputError
+from jacaranda.models.notifications import NotificationTopic as Topic
 from jacaranda.models.plans import Plan
 from jacaranda.models.requests import RequestStatus, ServiceRequest
+from jacaranda.models.users import User
 from jacaranda.models.visits import ACTIVE_VISIT_STATUSES, Visit, VisitStatus
+from jacaranda.schemas.schedule import DayMoveInput, DaysOffInput
 from jacaranda.schemas.visits import AssignmentInput
 from jacaranda.services import job_notifications as notifications
 from jacaranda.services.context import Actor, Context
+from jacaranda.services.days_off import create_days_off
 from jacaranda.services.job_notifications import notify_visit_crew, notify_visit_owner
+from jacaranda.services.notifications import EmailPolicy, NotificationKind
 from jacaranda.services.professionals import is_crew_bookable
 from jacaranda.services.request_transitions import (
     build_state_error,
@@ -27,6 +32,16 @@ from jacaranda.services.request_transitions import (
 from jacaranda.services.scopes import build_visit_scope
 
 
+def _define_notification(name: str, topic: Topic) -> NotificationKind:
+    return NotificationKind(f"scheduling.{name}", topic, "visits", EmailPolicy.UNLESS_MUTED)
+
+
+VISIT_CHANGED = _define_notification("visit_changed", Topic.STATUS)
+CREW_WITHDRAWN = _define_notification("crew_withdrawn", Topic.STATUS)
+VISIT_CANCELLED = _define_notification("visit_cancelled", Topic.STATUS)
+JOB_RESCHEDULED = _define_notification("job_rescheduled", Topic.ASSIGNMENTS)
+
+
 async def insert_visit(context: Context, **columns: object) -> Visit:
     """Insert a scheduled visit and tell its owner and crew. `columns` includes `property`."""
     visit = Visit(**columns, status=VisitStatus.SCHEDULED, status_changed_at=context.now)
@@ -38,13 +53,20 @@ async def insert_visit(context: Context, **columns: object) -> Visit:
     return visit
 
 
+def _check_date(context: Context, visit_date: date, field: str) -> None:
+    if visit_date < get_business_date(context.now):
+        raise InvalidInputError("date_in_past", f"{field}={visit_date} is before today", field)
+
+
+async def _check_crew(context: Context, crew_id: UUID, field: str) -> None:
+    if not await is_crew_bookable(context, crew_id):
+        detail = f"{field}={crew_id} is not a vetted, active professional"
+        raise InvalidInputError("crew_not_bookable", detail, field)
+
+
 async def _check_assignment(context: Context, form: AssignmentInput) -> None:
-    if get_business_date(form.scheduled_at) < get_business_date(context.now):
-        detail = f"scheduled_at={form.scheduled_at.isoformat()} is before today"
-        raise InvalidInputError("date_in_past", detail, "scheduledAt")
-    if not await is_crew_bookable(context, form.crew_id):
-        detail = f"crew_id={form.crew_id} is not a vetted, active professional"
-        raise InvalidInputError("crew_not_bookable", detail, "crewId")
+    _check_date(context, get_business_date(form.scheduled_at), "scheduledAt")
+    await _check_crew(context, form.crew_id, "crewId")
 
 
 async def _insert_follow_up(
@@ -106,14 +128,26 @@ def is_reassignable(visit: Visit) -> bool:
     return visit.status in ACTIVE_VISIT_STATUSES and visit.started_at is None
 
 
-def _move_visit(context: Context, visit: Visit, crew_id: UUID | None, time: datetime) -> None:
-    if visit.crew_id and visit.crew_id != crew_id:
+async def _move_visit(context: Context, visit: Visit, crew_id: UUID | None, time: datetime) -> None:
+    """Change the crew or time of the locked `visit`, and tell its owner and both crews."""
+    if (visit.crew_id, visit.scheduled_at) == (crew_id, time):
+        return
+    is_same_crew = visit.crew_id == crew_id
+    if visit.crew_id and not is_same_crew:
         notify_visit_crew(context, visit, notifications.JOB_REMOVED)
         visit.former_crew_ids = [*visit.former_crew_ids, visit.crew_id]
     visit.crew_id, visit.scheduled_at = crew_id, time
     if visit.status is not VisitStatus.SCHEDULED:
         change_visit_status(context, visit, VisitStatus.SCHEDULED)
     publish_visit_change(context, visit)
+    if crew_id is None:
+        visit.status_changed_at = context.now
+        notify_visit_owner(context, visit, CREW_WITHDRAWN)
+        return
+    crew = await context.session.get_one(User, crew_id)
+    notify_visit_owner(context, visit, VISIT_CHANGED, crew_name=crew.name)
+    crew_kind = JOB_RESCHEDULED if is_same_crew else notifications.JOB_ASSIGNED
+    notify_visit_crew(context, visit, crew_kind)
 
 
 async def reassign_visit(
@@ -124,9 +158,7 @@ async def reassign_visit(
     if not is_reassignable(visit):
         raise build_state_error(visit, "be reassigned")
     await _check_assignment(context, form)
-    _move_visit(context, visit, form.crew_id, form.scheduled_at)
-    notify_visit_owner(context, visit, notifications.VISIT_SCHEDULED)
-    notify_visit_crew(context, visit, notifications.JOB_ASSIGNED)
+    await _move_visit(context, visit, form.crew_id, form.scheduled_at)
     if visit.plan_id:
         await context.session.execute(
             update(Plan).filter_by(id=visit.plan_id, crew_id=None).values(crew_id=form.crew_id)
@@ -134,10 +166,70 @@ async def reassign_visit(
     return visit.id
 
 
+def replace_business_date(time: datetime, business_date: date) -> datetime:
+    """Return the same Spanish wall-clock time on `business_date`, also across a clock change."""
+    return datetime.combine(business_date, time.astimezone(BUSINESS_TIME_ZONE).timetz())
+
+
+async def move_day(context: Context, form: DayMoveInput) -> UUID:
+    """Move every unstarted visit of one crew member's day. A plan keeps its usual crew."""
+    _check_date(context, form.target_date, "targetDate")
+    if form.target_crew_id:
+        await _check_crew(context, form.target_crew_id, "targetCrewId")
+    if (form.crew_id, form.date) == (form.target_crew_id, form.target_date):
+        detail = f"the target equals crew_id={form.crew_id} on date={form.date}"
+        raise InvalidInputError("nothing_changed", detail, "targetCrewId")
+    visit_ids = await context.session.scalars(
+        select(Visit.id)
+        .where(
+            Visit.crew_id == form.crew_id,
+            Visit.scheduled_at >= get_business_day_start(form.date),
+            Visit.scheduled_at < get_business_day_start(form.date + timedelta(days=1)),
+        )
+        .order_by(Visit.id)
+    )
+    moved_count = 0
+    for visit_id in visit_ids.all():
+        visit, _ = await lock_visit(context, visit_id, true())
+        # Another agent may have moved the visit between the selection and the lock.
+        source = (visit.crew_id, get_business_date(visit.scheduled_at))
+        if is_reassignable(visit) and source == (form.crew_id, form.date):
+            time = replace_business_date(visit.scheduled_at, form.target_date)
+            await _move_visit(context, visit, form.target_crew_id, time)
+            moved_count += 1
+    if not moved_count:
+        detail = f"crew_id={form.crew_id} has no unstarted visit on date={form.date}"
+        raise ConflictError("no_visits_to_move", detail)
+    if form.mark_day_off:
+        day_off = DaysOffInput(crew_id=form.crew_id, start_date=form.date, end_date=form.date)
+        await create_days_off(context, day_off)
+    return form.crew_id
+
+
 def cancel_visit(context: Context, visit: Visit) -> None:
     """Cancel the locked `visit` for good, and tell its crew."""
     change_visit_status(context, visit, VisitStatus.CANCELLED)
     notify_visit_crew(context, visit, notifications.JOB_REMOVED)
+
+
+def is_visit_cancellable(visit: Visit) -> bool:
+    """A request's visit is cancelled with its request. A revision is owed to the owner."""
+    is_abandoned = visit.needs_follow_up and visit.status is VisitStatus.CANCELLED
+    return visit.plan_id is not None and (is_reassignable(visit) or is_abandoned)
+
+
+async def cancel_plan_visit(context: Context, agent: Actor, visit_id: UUID) -> UUID:
+    """Drop one occurrence of a plan at no charge. The plan continues."""
+    visit, _ = await lock_visit(context, visit_id, build_visit_scope(agent))
+    if not is_visit_cancellable(visit):
+        raise build_state_error(visit, f"be cancelled with plan_id={visit.plan_id}")
+    if visit.needs_follow_up:
+        visit.needs_follow_up = False
+        publish_visit_change(context, visit)
+    else:
+        cancel_visit(context, visit)
+    notify_visit_owner(context, visit, VISIT_CANCELLED)
+    return visit.id
 
 
 def return_visit_to_queue(context: Context, visit: Visit, request: ServiceRequest | None) -> None:
@@ -161,7 +253,7 @@ async def release_crew_visits(context: Context, crew_id: UUID) -> None:
     for visit_id in visit_ids.all():
         visit, request = await lock_visit(context, visit_id, true())
         if is_reassignable(visit):
-            _move_visit(context, visit, None, visit.scheduled_at)
+            await _move_visit(context, visit, None, visit.scheduled_at)
         elif visit.status in ACTIVE_VISIT_STATUSES:
             return_visit_to_queue(context, visit, request)
     await context.session.execute(update(Plan).filter_by(crew_id=crew_id).values(crew_id=None))
