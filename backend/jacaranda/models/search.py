@@ -1,9 +1,6 @@
-"""The text that support's search matches in each table, and its trigram indexes."""
+"""The columns that support's search matches in each table, and their trigram indexes."""
 
-from functools import reduce
-from typing import Any
-
-from sqlalchemy import ColumnElement, Index, Text, func, literal_column
+from sqlalchemy import ColumnElement, Index, Text, func
 from sqlalchemy.orm import InstrumentedAttribute
 
 from jacaranda.models.invoices import Invoice
@@ -11,27 +8,24 @@ from jacaranda.models.properties import Property
 from jacaranda.models.requests import ServiceRequest
 from jacaranda.models.users import User
 
+SearchColumns = list[ColumnElement[str]]
 
-def _index_search_text(*columns: InstrumentedAttribute[Any]) -> ColumnElement[str]:
-    """Index the normalized concatenation of the non-null `columns`, and return that expression."""
-    # A bound parameter would keep a query's expression from matching the index.
-    separator = literal_column("' '::text", Text)
-    parts: list[ColumnElement[str]] = [column.expression for column in columns]
-    joined = reduce(lambda left, right: (left + separator).self_group() + right, parts)
-    search_text = func.normalize_search_text(joined, type_=Text)
-    table = columns[0].class_.__table__
-    table.append_constraint(
-        Index(
-            f"ix_{table.name}_search_text",
-            search_text.label("search_text"),
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-        )
+
+def _index_search_columns(*columns: InstrumentedAttribute[str]) -> SearchColumns:
+    """Index the normalized value of each column, and return those expressions."""
+    expressions = {
+        column.key: func.normalize_search_text(column.expression, type_=Text) for column in columns
+    }
+    Index(
+        f"ix_{columns[0].class_.__tablename__}_search",
+        *(expression.label(name) for name, expression in expressions.items()),
+        postgresql_using="gin",
+        postgresql_ops=dict.fromkeys(expressions, "gin_trgm_ops"),
     )
-    return search_text
+    return list(expressions.values())
 
 
-USER_SEARCH_TEXT = _index_search_text(User.name, User.email)
-PROPERTY_SEARCH_TEXT = _index_search_text(Property.name, Property.address)
-REQUEST_SEARCH_TEXT = _index_search_text(ServiceRequest.description)
-INVOICE_SEARCH_TEXT = _index_search_text(Invoice.number, Invoice.property_name)
+USER_SEARCH_COLUMNS = _index_search_columns(User.name, User.email)
+PROPERTY_SEARCH_COLUMNS = _index_search_columns(Property.name, Property.address)
+REQUEST_SEARCH_COLUMNS = _index_search_columns(ServiceRequest.description)
+INVOICE_SEARCH_COLUMNS = _index_search_columns(Invoice.number, Invoice.property_name)

@@ -3,16 +3,17 @@
 from collections.abc import Sequence
 from typing import Any, TypeVar
 
-from sqlalchemy import ColumnElement, Select, Text, and_, func, select
+from sqlalchemy import ColumnElement, Select, Text, and_, func, or_, select
 
 from jacaranda.models.invoices import Invoice
 from jacaranda.models.properties import Property
 from jacaranda.models.requests import ServiceRequest
 from jacaranda.models.search import (
-    INVOICE_SEARCH_TEXT,
-    PROPERTY_SEARCH_TEXT,
-    REQUEST_SEARCH_TEXT,
-    USER_SEARCH_TEXT,
+    INVOICE_SEARCH_COLUMNS,
+    PROPERTY_SEARCH_COLUMNS,
+    REQUEST_SEARCH_COLUMNS,
+    USER_SEARCH_COLUMNS,
+    SearchColumns,
 )
 from jacaranda.models.users import Role, User
 from jacaranda.schemas.base import ApiModel
@@ -32,8 +33,9 @@ def _build_pattern(word: str) -> ColumnElement[str]:
     return "%" + escaped + "%"
 
 
-def _match_words(search_text: ColumnElement[str], words: Sequence[str]) -> ColumnElement[bool]:
-    return and_(*(search_text.like(_build_pattern(word)) for word in words))
+def _match_words(columns: SearchColumns, words: Sequence[str]) -> ColumnElement[bool]:
+    patterns = [_build_pattern(word) for word in words]
+    return and_(*(or_(*(column.like(pattern) for column in columns)) for pattern in patterns))
 
 
 async def _find_matches(
@@ -48,19 +50,19 @@ async def _find_matches(
 async def search_records(context: Context, query: str) -> SearchResponse:
     words = query.split()
     owners = select(User.id, User.name, User.email, User.phone, User.created_at).where(
-        User.role == Role.OWNER, _match_words(USER_SEARCH_TEXT, words)
+        User.role == Role.OWNER, _match_words(USER_SEARCH_COLUMNS, words)
     )
     properties = (
         select(Property.__table__, User.name.label("owner_name"))
         .join(User, User.id == Property.owner_id)
-        .where(_match_words(PROPERTY_SEARCH_TEXT, words))
+        .where(_match_words(PROPERTY_SEARCH_COLUMNS, words))
     )
     requests = (
         select(ServiceRequest.__table__, Property.name.label("property_name"))
         .join(Property, Property.id == ServiceRequest.property_id)
-        .where(_match_words(REQUEST_SEARCH_TEXT, words))
+        .where(_match_words(REQUEST_SEARCH_COLUMNS, words))
     )
-    invoices = select(Invoice.__table__).where(_match_words(INVOICE_SEARCH_TEXT, words))
+    invoices = select(Invoice.__table__).where(_match_words(INVOICE_SEARCH_COLUMNS, words))
     matches: dict[str, Sequence[ApiModel]] = {
         "owners": await _find_matches(context, OwnerMatch, owners),
         "properties": await _find_matches(context, PropertyMatch, properties),

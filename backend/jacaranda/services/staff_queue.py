@@ -3,6 +3,7 @@
 from functools import cache
 from uuid import UUID
 
+from pydantic.alias_generators import to_camel
 from sqlalchemy import (
     ColumnElement,
     DateTime,
@@ -29,7 +30,7 @@ from jacaranda.schemas.staff_queue import (
 )
 from jacaranda.services.context import Actor, Context
 from jacaranda.services.events import publish_invalidation
-from jacaranda.services.operator_settings import get_operator_settings, list_missing_fields
+from jacaranda.services.operator_settings import INVOICING_FIELDS, get_operator_settings
 from jacaranda.services.request_transitions import (
     build_state_error,
     lock_request,
@@ -81,7 +82,7 @@ async def get_staff_queue(
             for name, count in zip(QueueGroup, counts, strict=True)
         ],
         total_count=sum(counts),
-        missing_settings=list_missing_fields(operator),
+        missing_settings=[to_camel(n) for n in INVOICING_FIELDS if not getattr(operator, n)],
     )
 
 

@@ -187,8 +187,10 @@ def _select_payment_items(now: ColumnElement[datetime]) -> list[ItemSelect]:
 
 def _select_chat_items(_: ColumnElement[datetime]) -> list[ItemSelect]:
     thread = ChatThread
+    subject = func.coalesce(ServiceRequest.description, thread.subject)
+    columns = _REQUEST_COLUMNS | {"subject": subject}
     return [
-        _select_items(Kind.UNANSWERED_CHAT, thread.id, thread.unanswered_since, **_REQUEST_COLUMNS)
+        _select_items(Kind.UNANSWERED_CHAT, thread.id, thread.unanswered_since, **columns)
         .join_from(thread, User, User.id == thread.user_id)
         .outerjoin(ServiceRequest, ServiceRequest.id == thread.request_id)
         .outerjoin(Property, Property.id == ServiceRequest.property_id)
