@@ -31,6 +31,8 @@ class QueueItemKind(StrEnum):
     KEY_RETURN = "key_return"
     FAILED_PAYMENT = "failed_payment"
     UNPAID_INVOICE = "unpaid_invoice"
+    REFUND_DUE = "refund_due"
+    UNBATCHED_DEBITS = "unbatched_debits"
     UNANSWERED_CHAT = "unanswered_chat"
     STOPPED_DELIVERY = "stopped_delivery"
 
@@ -39,7 +41,7 @@ class QueueItem(ApiModel):
     """One next action. A field that does not apply to `kind` is null."""
 
     kind: QueueItemKind
-    # The request, visit, check-in, key-holding, invoice, thread or outbox message.
+    # The request, visit, check-in, key-holding, invoice, transaction, thread or outbox message.
     id: UUID
     urgency: Urgency
     waiting_since: datetime

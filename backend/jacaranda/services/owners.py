@@ -4,19 +4,18 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from jacaranda.models.invoices import Invoice, InvoiceSeries, InvoiceStatus
+from jacaranda.models.invoices import Invoice, InvoiceSeries
 from jacaranda.models.properties import Property
 from jacaranda.models.users import Role, User
 from jacaranda.schemas.base import get_record_fields
 from jacaranda.schemas.owners import OwnerOverview
 from jacaranda.services.context import Context
+from jacaranda.services.invoice_views import IS_UNSETTLED
 from jacaranda.services.scopes import get_scoped_record
 
 MAX_INVOICE_COUNT = 10
 
-IS_UNPAID = Invoice.status.in_((InvoiceStatus.OPEN, InvoiceStatus.FAILED)) & (
-    Invoice.series != InvoiceSeries.CREDIT_NOTE
-)
+IS_UNPAID = IS_UNSETTLED & (Invoice.series != InvoiceSeries.CREDIT_NOTE)
 
 
 async def get_owner_overview(context: Context, owner_id: UUID) -> OwnerOverview:
@@ -31,7 +30,9 @@ async def get_owner_overview(context: Context, owner_id: UUID) -> OwnerOverview:
         .limit(MAX_INVOICE_COUNT)
     )
     unpaid_cents = await context.session.scalar(
-        select(func.sum(Invoice.total_cents)).where(Invoice.owner_id == owner_id, IS_UNPAID)
+        select(func.sum(Invoice.total_cents - Invoice.deducted_cents)).where(
+            Invoice.owner_id == owner_id, IS_UNPAID
+        )
     )
     return OwnerOverview.model_validate(
         get_record_fields(OwnerOverview, owner)

@@ -1,7 +1,7 @@
 """The statement behind each kind of queue item. All select the columns of `QueueItem`."""
 
 from collections.abc import Callable
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import Any
 
 from sqlalchemy import (
@@ -24,6 +24,7 @@ from jacaranda.models.days_off import DaysOff
 from jacaranda.models.invoices import Invoice, InvoiceSeries, InvoiceStatus
 from jacaranda.models.key_holdings import KeyHolding, KeyHoldingStatus
 from jacaranda.models.outbox import OutboxMessage
+from jacaranda.models.payments import Transaction
 from jacaranda.models.properties import Property
 from jacaranda.models.requests import RequestStatus, ServiceRequest, Urgency
 from jacaranda.models.threads import ChatThread, ThreadStatus
@@ -32,9 +33,9 @@ from jacaranda.models.visit_evidence import CheckIn, CheckInReview
 from jacaranda.models.visits import UPCOMING_VISIT_STATUSES, Visit, VisitStatus
 from jacaranda.schemas.staff_queue import QueueGroup
 from jacaranda.schemas.staff_queue import QueueItemKind as Kind
+from jacaranda.services.invoice_views import build_attention_condition
+from jacaranda.services.transactions import IS_UNBATCHED_DEBIT
 from jacaranda.services.visit_views import OVERDUE_GRACE_PERIOD
-
-UNPAID_INVOICE_PERIOD = timedelta(days=30)
 
 ItemSelect = Select[*tuple[Any, ...]]
 SourceBuilder = Callable[[ColumnElement[datetime]], list[ItemSelect]]
@@ -150,38 +151,48 @@ def _select_key_items(_: ColumnElement[datetime]) -> list[ItemSelect]:
         Kind.KEY_RETURN: (KeyHolding.status == KeyHoldingStatus.ENDED) & KeyHolding.is_in_custody,
     }
     columns = {
-        "owner_id": Property.owner_id,
+        "owner_id": KeyHolding.owner_id,
         "subject": KeyHolding.tag,
         "property_name": Property.name,
-        "person_name": User.name,
+        "person_name": func.coalesce(User.name, KeyHolding.return_contact["name"].astext),
     }
     return [
-        _select_items(kind, KeyHolding.id, KeyHolding.created_at, **columns)
+        _select_items(kind, KeyHolding.id, KeyHolding.status_changed_at, **columns)
         .outerjoin_from(KeyHolding, Property, Property.id == KeyHolding.property_id)
-        .outerjoin(User, User.id == Property.owner_id)
+        .outerjoin(User, User.id == KeyHolding.owner_id)
         .where(condition)
         for kind, condition in conditions.items()
     ]
 
 
 def _select_payment_items(now: ColumnElement[datetime]) -> list[ItemSelect]:
+    is_credit_note = Invoice.series == InvoiceSeries.CREDIT_NOTE
     conditions = {
-        Kind.FAILED_PAYMENT: Invoice.status == InvoiceStatus.FAILED,
-        Kind.UNPAID_INVOICE: (Invoice.status == InvoiceStatus.OPEN)
-        & (Invoice.issued_at <= now - UNPAID_INVOICE_PERIOD),
+        Kind.FAILED_PAYMENT: ~is_credit_note & (Invoice.status == InvoiceStatus.FAILED),
+        Kind.UNPAID_INVOICE: ~is_credit_note & (Invoice.status == InvoiceStatus.OPEN),
+        Kind.REFUND_DUE: is_credit_note,
     }
     columns = {
         "owner_id": Invoice.owner_id,
         "subject": Invoice.number,
         "property_name": Invoice.property_name,
         "person_name": Invoice.buyer["name"].astext,
-        "total_cents": Invoice.total_cents,
+        "total_cents": func.abs(Invoice.total_cents - Invoice.deducted_cents),
     }
+    # One bank file takes every debit, so the oldest one stands for them all.
+    debits = select(Transaction.id).where(IS_UNBATCHED_DEBIT).correlate(None)
+    oldest_debit_id = debits.order_by(Transaction.at, Transaction.id).limit(1).scalar_subquery()
+    debit_cents = debits.with_only_columns(func.sum(Transaction.amount_cents)).scalar_subquery()
     return [
-        _select_items(kind, Invoice.id, Invoice.issued_at, **columns).where(
-            condition, Invoice.series != InvoiceSeries.CREDIT_NOTE
-        )
-        for kind, condition in conditions.items()
+        *(
+            _select_items(kind, Invoice.id, Invoice.issued_at, **columns).where(
+                build_attention_condition(now), condition
+            )
+            for kind, condition in conditions.items()
+        ),
+        _select_items(
+            Kind.UNBATCHED_DEBITS, Transaction.id, Transaction.at, total_cents=debit_cents
+        ).where(Transaction.id == oldest_debit_id),
     ]
 
 
