@@ -3,7 +3,6 @@
 from functools import cache
 from uuid import UUID
 
-from pydantic.alias_generators import to_camel
 from sqlalchemy import (
     ColumnElement,
     DateTime,
@@ -30,7 +29,7 @@ from jacaranda.schemas.staff_queue import (
 )
 from jacaranda.services.context import Actor, Context
 from jacaranda.services.events import publish_invalidation
-from jacaranda.services.operator_settings import INVOICING_FIELDS, get_operator_settings
+from jacaranda.services.operator_settings import list_missing_settings
 from jacaranda.services.request_transitions import (
     build_state_error,
     lock_request,
@@ -73,7 +72,6 @@ async def get_staff_queue(
         descending=False,
     )
     counts = (await context.session.execute(_SELECT_COUNTS, {"now": context.now})).one()
-    operator = await get_operator_settings(context)
     return StaffQueueResponse(
         items=[QueueItem.model_validate(row) for row in rows],
         next_cursor=next_cursor,
@@ -82,7 +80,7 @@ async def get_staff_queue(
             for name, count in zip(QueueGroup, counts, strict=True)
         ],
         total_count=sum(counts),
-        missing_settings=[to_camel(n) for n in INVOICING_FIELDS if not getattr(operator, n)],
+        missing_settings=await list_missing_settings(context),
     )
 
 

@@ -171,6 +171,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)
+    op.create_index(
+        "ix_users_search",
+        "users",
+        [
+            sa.literal_column("normalize_search_text(name)").label("name"),
+            sa.literal_column("normalize_search_text(email)").label("email"),
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"name": "gin_trgm_ops", "email": "gin_trgm_ops"},
+    )
     op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -231,6 +242,22 @@ def upgrade() -> None:
         sa.UniqueConstraint("token_hash", name=op.f("uq_auth_tokens_token_hash")),
     )
     op.create_index(op.f("ix_auth_tokens_user_id"), "auth_tokens", ["user_id"], unique=False)
+    op.create_table(
+        "days_off",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("crew_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_days_off_ordered_dates")),
+        sa.ForeignKeyConstraint(
+            ["crew_id"], ["users.id"], name=op.f("fk_days_off_crew_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_days_off")),
+    )
+    op.create_index(
+        op.f("ix_days_off_crew_id_start_date"), "days_off", ["crew_id", "start_date"], unique=False
+    )
+    op.create_index(op.f("ix_days_off_end_date"), "days_off", ["end_date"], unique=False)
     op.create_table(
         "idempotency_records",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -375,6 +402,17 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_properties_owner_id_id"), "properties", ["owner_id", "id"], unique=False
+    )
+    op.create_index(
+        "ix_properties_search",
+        "properties",
+        [
+            sa.literal_column("normalize_search_text(name)").label("name"),
+            sa.literal_column("normalize_search_text(address)").label("address"),
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"name": "gin_trgm_ops", "address": "gin_trgm_ops"},
     )
     op.create_table(
         "stored_files",
@@ -778,6 +816,14 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_service_requests_property_id"), "service_requests", ["property_id"], unique=False
+    )
+    op.create_index(
+        "ix_service_requests_search",
+        "service_requests",
+        [sa.literal_column("normalize_search_text(description)").label("description")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"description": "gin_trgm_ops"},
     )
     op.create_index(
         op.f("ix_service_requests_status_status_changed_at"),
@@ -1397,6 +1443,17 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_invoices_plan_id"), "invoices", ["plan_id"], unique=False)
+    op.create_index(
+        "ix_invoices_search",
+        "invoices",
+        [
+            sa.literal_column("normalize_search_text(number)").label("number"),
+            sa.literal_column("normalize_search_text(property_name)").label("property_name"),
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"number": "gin_trgm_ops", "property_name": "gin_trgm_ops"},
+    )
     op.create_index(
         op.f("ix_invoices_status_issued_at"), "invoices", ["status", "issued_at"], unique=False
     )

@@ -307,6 +307,41 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/days-off": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Days Off */
+        get: operations["list_days_off"];
+        put?: never;
+        /** Create Days Off */
+        post: operations["create_days_off"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/days-off/{days_off_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete Days Off */
+        delete: operations["delete_days_off"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/properties/{property_id}/documents": {
         parameters: {
             query?: never;
@@ -862,6 +897,23 @@ export interface paths {
         head?: never;
         /** Update Operator Settings */
         patch: operations["update_operator_settings"];
+        trace?: never;
+    };
+    "/owners/{owner_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Owner Overview */
+        get: operations["get_owner_overview"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
         trace?: never;
     };
     "/payment-methods": {
@@ -1427,6 +1479,58 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/schedule": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Schedule */
+        get: operations["get_schedule"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/schedule/suggestions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Suggest Crews */
+        get: operations["suggest_crews"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/schedule/move-day": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Preview Day Move */
+        get: operations["preview_day_move"];
+        put?: never;
+        /** Move Day */
+        post: operations["move_day"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/requests/{request_id}/visits": {
         parameters: {
             query?: never;
@@ -1472,6 +1576,40 @@ export interface paths {
         put?: never;
         /** Reassign Visit */
         post: operations["reassign_visit"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/visits/{visit_id}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancel Plan Visit */
+        post: operations["cancel_plan_visit"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/search": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Search Records */
+        get: operations["search_records"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -1610,6 +1748,57 @@ export interface paths {
         get: operations["get_bank_import"];
         put?: never;
         post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/staff-queue": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Staff Queue */
+        get: operations["get_staff_queue"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/staff-queue/deliveries/{message_id}/retry": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Retry Delivery */
+        post: operations["retry_delivery"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/requests/{request_id}/triage": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Triage Request */
+        post: operations["triage_request"];
         delete?: never;
         options?: never;
         head?: never;
@@ -2360,6 +2549,116 @@ export interface components {
             /** Reason */
             reason: string;
         };
+        /** CrewDay */
+        CrewDay: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Isdayoff */
+            isDayOff: boolean;
+            /** Visits */
+            visits: components["schemas"]["ScheduledVisit"][];
+        };
+        /** CrewSchedule */
+        CrewSchedule: {
+            /** Crewid */
+            crewId: string | null;
+            /** Crewname */
+            crewName: string | null;
+            /** Days */
+            days: components["schemas"]["CrewDay"][];
+        };
+        /** CrewSuggestion */
+        CrewSuggestion: {
+            professional: components["schemas"]["ProfessionalResponse"];
+            reason: components["schemas"]["SuggestionReason"];
+            /** Isdayoff */
+            isDayOff: boolean;
+            /** Visitcount */
+            visitCount: number;
+            /** Overlappingvisits */
+            overlappingVisits: components["schemas"]["VisitSummary"][];
+        };
+        /** CrewSuggestionsResponse */
+        CrewSuggestionsResponse: {
+            /** Items */
+            items: components["schemas"]["CrewSuggestion"][];
+        };
+        /** DayMoveInput */
+        DayMoveInput: {
+            /**
+             * Crewid
+             * Format: uuid
+             */
+            crewId: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Targetcrewid */
+            targetCrewId?: string | null;
+            /**
+             * Targetdate
+             * Format: date
+             */
+            targetDate: string;
+            /**
+             * Markdayoff
+             * @default false
+             */
+            markDayOff: boolean;
+        };
+        /** DayMovePreview */
+        DayMovePreview: {
+            /** Visits */
+            visits: components["schemas"]["ScheduledVisit"][];
+            /** Isdayoff */
+            isDayOff: boolean;
+        };
+        /** DaysOffInput */
+        DaysOffInput: {
+            /**
+             * Crewid
+             * Format: uuid
+             */
+            crewId: string;
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            /**
+             * Enddate
+             * Format: date
+             */
+            endDate: string;
+        };
+        /** DaysOffResponse */
+        DaysOffResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Crewid
+             * Format: uuid
+             */
+            crewId: string;
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            /**
+             * Enddate
+             * Format: date
+             */
+            endDate: string;
+        };
         /** DeviceInput */
         DeviceInput: {
             /** Token */
@@ -2652,6 +2951,28 @@ export interface components {
             debitDate: string | null;
             /** Pdfkey */
             pdfKey: string;
+        };
+        /** InvoiceMatch */
+        InvoiceMatch: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Number */
+            number: string;
+            /** Totalcents */
+            totalCents: number;
+            /** Vatcents */
+            vatCents: number;
+            status: components["schemas"]["InvoiceStatus"];
+            /**
+             * Issuedat
+             * Format: date-time
+             */
+            issuedAt: string;
+            /** Propertyname */
+            propertyName: string;
         };
         /** InvoiceResponse */
         InvoiceResponse: {
@@ -3169,6 +3490,51 @@ export interface components {
             /** Phone */
             phone: string | null;
         };
+        /** OwnerMatch */
+        OwnerMatch: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Email */
+            email: string;
+            /** Phone */
+            phone: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** OwnerOverview */
+        OwnerOverview: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Email */
+            email: string;
+            /** Phone */
+            phone: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            locale: components["schemas"]["Locale"];
+            /** Properties */
+            properties: components["schemas"]["PropertySummary"][];
+            /** Invoices */
+            invoices: components["schemas"]["InvoiceMatch"][];
+            /** Unpaidcents */
+            unpaidCents: number;
+        };
         /** Page[AccessEventResponse] */
         Page_AccessEventResponse_: {
             /** Items */
@@ -3187,6 +3553,13 @@ export interface components {
         Page_BankImportSummary_: {
             /** Items */
             items: components["schemas"]["BankImportSummary"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[DaysOffResponse] */
+        Page_DaysOffResponse_: {
+            /** Items */
+            items: components["schemas"]["DaysOffResponse"][];
             /** Nextcursor */
             nextCursor: string | null;
         };
@@ -3762,6 +4135,30 @@ export interface components {
             /** Coverphotokey */
             coverPhotoKey?: string | null;
         };
+        /** PropertyMatch */
+        PropertyMatch: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Address */
+            address: string;
+            type: components["schemas"]["PropertyType"];
+            /** Lat */
+            lat: number | null;
+            /** Lng */
+            lng: number | null;
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
+            /** Ownername */
+            ownerName: string;
+        };
         /**
          * PropertyPatch
          * @description An omitted field keeps its value. Null clears `lat`, `lng` and `coverPhotoKey`.
@@ -3838,6 +4235,60 @@ export interface components {
          * @enum {string}
          */
         PropertyType: "villa" | "apartment" | "penthouse" | "townhouse" | "other";
+        /**
+         * QueueGroup
+         * @enum {string}
+         */
+        QueueGroup: "quote" | "schedule" | "review" | "keys" | "payments" | "chats" | "deliveries";
+        /** QueueGroupCount */
+        QueueGroupCount: {
+            group: components["schemas"]["QueueGroup"];
+            /** Count */
+            count: number;
+        };
+        /**
+         * QueueItem
+         * @description One next action. A field that does not apply to `kind` is null.
+         */
+        QueueItem: {
+            kind: components["schemas"]["QueueItemKind"];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            urgency: components["schemas"]["Urgency"];
+            /**
+             * Waitingsince
+             * Format: date-time
+             */
+            waitingSince: string;
+            /** Requestid */
+            requestId: string | null;
+            /** Visitid */
+            visitId: string | null;
+            /** Ownerid */
+            ownerId: string | null;
+            category: components["schemas"]["Category"] | null;
+            /** Subject */
+            subject: string | null;
+            /** Propertyname */
+            propertyName: string | null;
+            /** Personname */
+            personName: string | null;
+            /** Scheduledat */
+            scheduledAt: string | null;
+            /** Totalcents */
+            totalCents: number | null;
+            checkInFlag: components["schemas"]["CheckInFlag"] | null;
+            /** Distancem */
+            distanceM: number | null;
+        };
+        /**
+         * QueueItemKind
+         * @enum {string}
+         */
+        QueueItemKind: "submitted_request" | "accepted_request" | "revision" | "abandoned_visit" | "unassigned_visit" | "day_off_visit" | "flagged_check_in" | "overdue_visit" | "key_receipt" | "key_return" | "failed_payment" | "unpaid_invoice" | "refund_due" | "unbatched_debits" | "unanswered_chat" | "stopped_delivery";
         /** QuotableItemResponse */
         QuotableItemResponse: {
             /**
@@ -4066,6 +4517,61 @@ export interface components {
             /** Confidence */
             confidence: number;
         };
+        /** ScheduleResponse */
+        ScheduleResponse: {
+            /** Crews */
+            crews: components["schemas"]["CrewSchedule"][];
+        };
+        /** ScheduledVisit */
+        ScheduledVisit: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Requestid */
+            requestId: string | null;
+            /** Planid */
+            planId: string | null;
+            category: components["schemas"]["Category"];
+            /** Description */
+            description: string | null;
+            property: components["schemas"]["PropertySummary"];
+            /** Crewid */
+            crewId: string | null;
+            /** Crewname */
+            crewName: string | null;
+            /**
+             * Scheduledat
+             * Format: date-time
+             */
+            scheduledAt: string;
+            status: components["schemas"]["VisitStatus"];
+            /** Isoverdue */
+            isOverdue: boolean;
+            /** Approvaldueat */
+            approvalDueAt: string | null;
+            /** Hasoverlap */
+            hasOverlap: boolean;
+            /** Ismovable */
+            isMovable: boolean;
+        };
+        /**
+         * SearchResponse
+         * @description The newest matches of each type.
+         */
+        SearchResponse: {
+            /** Owners */
+            owners: components["schemas"]["OwnerMatch"][];
+            /** Properties */
+            properties: components["schemas"]["PropertyMatch"][];
+            /** Requests */
+            requests: components["schemas"]["RequestSummary"][];
+            /** Invoices */
+            invoices: components["schemas"]["InvoiceMatch"][];
+            /** Istruncated */
+            isTruncated: boolean;
+        };
         /** SepaBatchResponse */
         SepaBatchResponse: {
             /**
@@ -4124,6 +4630,19 @@ export interface components {
             /** @default en */
             locale: components["schemas"]["Locale"];
         };
+        /** StaffQueueResponse */
+        StaffQueueResponse: {
+            /** Items */
+            items: components["schemas"]["QueueItem"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+            /** Counts */
+            counts: components["schemas"]["QueueGroupCount"][];
+            /** Totalcount */
+            totalCount: number;
+            /** Missingsettings */
+            missingSettings: string[];
+        };
         /** StatusChangeResponse */
         StatusChangeResponse: {
             status: components["schemas"]["RequestStatus"];
@@ -4140,6 +4659,12 @@ export interface components {
             /** Confidence */
             confidence: number;
         };
+        /**
+         * SuggestionReason
+         * @description In order of precedence.
+         * @enum {string}
+         */
+        SuggestionReason: "preferred" | "usual_crew" | "category" | "other";
         /**
          * TeamMemberAction
          * @enum {string}
@@ -4322,6 +4847,11 @@ export interface components {
             bic: string | null;
             /** Reference */
             reference: string;
+        };
+        /** TriageInput */
+        TriageInput: {
+            category: components["schemas"]["Category"];
+            urgency: components["schemas"]["Urgency"];
         };
         /** UnmatchedBankRow */
         UnmatchedBankRow: {
@@ -5417,6 +5947,130 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["UserResponse"];
                 };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_days_off: {
+        parameters: {
+            query: {
+                crewId: string;
+                limit?: number;
+                cursor?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_DaysOffResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_days_off: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DaysOffInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DaysOffResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_days_off: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                days_off_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Client Error */
             "4XX": {
@@ -7051,6 +7705,46 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["OperatorSettingsResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_owner_overview: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                owner_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OwnerOverview"];
                 };
             };
             /** @description Client Error */
@@ -8711,6 +9405,175 @@ export interface operations {
             };
         };
     };
+    get_schedule: {
+        parameters: {
+            query: {
+                startDate: string;
+                dayCount?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ScheduleResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    suggest_crews: {
+        parameters: {
+            query: {
+                scheduledAt: string;
+                requestId?: string | null;
+                visitId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CrewSuggestionsResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    preview_day_move: {
+        parameters: {
+            query: {
+                crewId: string;
+                date: string;
+                targetCrewId?: string | null;
+                targetDate: string;
+                markDayOff?: boolean;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DayMovePreview"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    move_day: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DayMoveInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     book_visit: {
         parameters: {
             query?: never;
@@ -8827,6 +9690,88 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["VisitDetail"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    cancel_plan_visit: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                visit_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VisitDetail"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    search_records: {
+        parameters: {
+            query: {
+                query: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SearchResponse"];
                 };
             };
             /** @description Client Error */
@@ -9240,6 +10185,134 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["BankImportResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_staff_queue: {
+        parameters: {
+            query?: {
+                group?: components["schemas"]["QueueGroup"] | null;
+                limit?: number;
+                cursor?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffQueueResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    retry_delivery: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                message_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    triage_request: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                request_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TriageInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RequestDetail"];
                 };
             };
             /** @description Client Error */
