@@ -123,3 +123,12 @@ def test_partial_credits_total_their_amount_and_never_exceed_a_rate(lines, data)
     for rate in {line.vat_rate for line in lines}:
         rate_lines = [line for line in lines + credited_lines if line.vat_rate == rate]
         assert calculate_total_cents(rate_lines) >= 0
+
+
+async def test_credit_note_is_recorded_in_the_audit_log(harness):
+    invoice = await create_card_invoice(harness)
+
+    read_body(await invoice.post_credit_note(3500))
+
+    [entry] = read_body(await invoice.agent.get("/audit-entries"))["items"]
+    assert (entry["title"], entry["amountCents"]) == ("Issued a credit note for S2027-00001", 3500)

@@ -58,7 +58,7 @@ async def insert_records(seeder: Seeder) -> None:
     await insert_invoice(seeder, ANNEKE, "ELE-AC", hours_ago=9)
     await insert_invoice(seeder, STEFAN, "HAN-LOCK", hours_ago=8)
     async with seeder.open_transaction(days_ago=7 / 24) as context:
-        await create_sepa_batch(context)
+        await create_sepa_batch(context, seeder.actors[INES])
         statement = select(Invoice.id).filter_by(owner_id=seeder.actors[KARIN].id)
         first_invoice_id = (await context.session.scalars(statement.order_by(Invoice.id))).all()[0]
         form = CreditNoteInput(amount_cents=3500, reason="Call-out fee waived: we arrived late.")

@@ -36,7 +36,7 @@ async def list_sepa_batches(
 async def create_sepa_batch(
     context: RequestContext, agent: Support, run_once: RunOnce
 ) -> SepaBatchResponse:
-    batch_id = await run_once(lambda: sepa_batches.create_sepa_batch(context))
+    batch_id = await run_once(lambda: sepa_batches.create_sepa_batch(context, agent))
     return await sepa_batches.get_sepa_batch(context, batch_id)
 
 
@@ -63,7 +63,7 @@ async def download_sepa_batch(context: RequestContext, _: Support, batch_id: UUI
 async def mark_batch_collected(
     context: RequestContext, agent: Support, run_once: RunOnce, batch_id: UUID
 ) -> SepaBatchResponse:
-    await run_once(lambda: sepa_batches.mark_batch_collected(context, batch_id))
+    await run_once(lambda: sepa_batches.mark_batch_collected(context, agent, batch_id))
     return await sepa_batches.get_sepa_batch(context, batch_id)
 
 
@@ -81,7 +81,7 @@ async def import_bank_file(
     upload = await read_upload(request, bank_imports.MAX_BANK_FILE_BYTES)
     rows = await asyncio.to_thread(parse_bank_file, upload.content)
     import_id = await run_once(
-        lambda: bank_imports.import_bank_rows(context, upload.name, rows),
+        lambda: bank_imports.import_bank_rows(context, agent, upload.name, rows),
         canonical_input=hashlib.sha256(upload.content).hexdigest(),
     )
     return await bank_imports.get_bank_import(context, import_id)

@@ -20,7 +20,8 @@ from jacaranda.schemas.sepa import (
 )
 from jacaranda.services.bank_files import BankRow, Movement
 from jacaranda.services.bank_matching import BankMatcher, RowEffect
-from jacaranda.services.context import Context
+from jacaranda.services.billing_audit import record_money_action
+from jacaranda.services.context import Actor, Context
 
 MAX_BANK_FILE_BYTES = 5 * 1024 * 1024
 MAX_TEXT_LENGTH = 140
@@ -42,7 +43,9 @@ def _describe_unmatched_row(row: BankRow, reason: UnmatchedReason) -> UnmatchedB
     )
 
 
-async def import_bank_rows(context: Context, file_name: str, rows: Sequence[BankRow]) -> UUID:
+async def import_bank_rows(
+    context: Context, agent: Actor, file_name: str, rows: Sequence[BankRow]
+) -> UUID:
     matcher = BankMatcher(context)
     await matcher.lock_records(rows)
     effect_counts: Counter[RowEffect] = Counter()
@@ -63,6 +66,7 @@ async def import_bank_rows(context: Context, file_name: str, rows: Sequence[Bank
         created_at=context.now,
     )
     context.session.add(bank_import)
+    record_money_action(context, agent, "bank_file_imported")
     return bank_import.id
 
 

@@ -15,6 +15,7 @@ from jacaranda.models.payments import PaymentMethod, TransactionKind
 from jacaranda.schemas.invoices import CreditNoteInput
 from jacaranda.services import billing_notifications as notifications
 from jacaranda.services import payments, transactions
+from jacaranda.services.billing_audit import record_money_action
 from jacaranda.services.card_charges import CHARGE_CARD
 from jacaranda.services.context import Actor, Context
 from jacaranda.services.invoices import insert_invoice
@@ -111,4 +112,5 @@ async def issue_credit_note(
     else:
         await _deduct_credit(context, invoice, credit_note)
     notifications.publish_invoice_change(context, invoice)
+    record_money_action(context, agent, "credit_note_issued", invoice.number, form.amount_cents)
     return credit_note.id

@@ -17,6 +17,7 @@ from jacaranda.models.payments import (
     TransactionStatus,
 )
 from jacaranda.services import transactions
+from jacaranda.services.billing_audit import record_money_action
 from jacaranda.services.billing_notifications import DEBIT_ANNOUNCED, notify_invoice_owner
 from jacaranda.services.card_charges import CHARGE_CARD
 from jacaranda.services.context import Actor, Context
@@ -134,6 +135,7 @@ async def record_bank_transfer(
     if booked_on > get_business_date(context.now):
         raise InvalidInputError("booked_in_future", f"booked_on={booked_on} is future", "bookedOn")
     await settle_by_transfer(context, invoice, booked_on)
+    record_money_action(context, agent, "transfer_recorded", invoice.number, invoice.payable_cents)
     return invoice.id
 
 
@@ -153,4 +155,5 @@ async def record_payment_return(
         detail = f"invoice_id={invoice_id} has no settled payment or batched debit"
         raise ConflictError("invalid_state", detail)
     await return_payment(context, Payment(transaction, invoice), reason_code)
+    record_money_action(context, agent, "return_recorded", invoice.number, invoice.payable_cents)
     return invoice.id

@@ -24,8 +24,9 @@ from jacaranda.models.payments import (
 from jacaranda.schemas.base import Page
 from jacaranda.schemas.payments import TransactionResponse
 from jacaranda.schemas.sepa import DueDebitPage, SepaBatchResponse
+from jacaranda.services.billing_audit import record_money_action
 from jacaranda.services.billing_notifications import publish_invoice_change
-from jacaranda.services.context import Context
+from jacaranda.services.context import Actor, Context
 from jacaranda.services.invoice_views import fetch_transaction_page
 from jacaranda.services.scopes import get_scoped_record
 from jacaranda.services.sepa_files import DebitInstruction, render_debit_file
@@ -85,7 +86,7 @@ async def _build_instructions(
     return instructions
 
 
-async def create_sepa_batch(context: Context) -> UUID:
+async def create_sepa_batch(context: Context, agent: Actor) -> UUID:
     """Put every unbatched debit in a new batch, whose file is written once."""
     creditor = await get_creditor_settings(context)
     payments = await lock_payments(context, IS_UNBATCHED_DEBIT)
@@ -104,6 +105,8 @@ async def create_sepa_batch(context: Context) -> UUID:
         transaction.sepa_batch_id, transaction.debit_date = batch.id, instruction.debit_date
         transaction.payment_group_id = debit_file.payment_group_ids[transaction.id]
         publish_invoice_change(context, invoice)
+    total_cents = sum(instruction.amount_cents for instruction in instructions)
+    record_money_action(context, agent, "batch_created", batch.message_id, total_cents)
     return batch.id
 
 
@@ -154,8 +157,12 @@ async def read_batch_file(context: Context, batch_id: UUID) -> tuple[str, str]:
     return f"sepa-{batch.message_id}.xml", content
 
 
-async def mark_batch_collected(context: Context, batch_id: UUID) -> UUID:
+async def mark_batch_collected(context: Context, agent: Actor, batch_id: UUID) -> UUID:
     """Settle the batch's pending debits. Those that the bank rejected stay failed."""
+    batch = await get_scoped_record(context, SepaBatch, batch_id, true())
+    settled_cents = 0
     for payment in await lock_payments(context, Transaction.sepa_batch_id == batch_id):
-        settle_payment(context, payment)
+        if settle_payment(context, payment):
+            settled_cents += payment.transaction.amount_cents
+    record_money_action(context, agent, "batch_collected", batch.message_id, settled_cents)
     return batch_id
