@@ -28,7 +28,7 @@ async def test_settings_name_the_fields_that_are_still_missing(harness, agent):
         ("taxId", "es b-12345674", "B12345674"),
         ("creditorId", "es11 000 b12345674", "ES11000B12345674"),
         ("bic", "caix es bb", "CAIXESBB"),
-        ("phone", "(+34) 952-00-01-11", "(+34) 952-00-01-11"),
+        ("phone", "(+34) 952-00-01-11", "+34952000111"),
     ],
 )
 async def test_identifier_is_accepted_as_typed(agent, field, typed_value, expected):
@@ -45,7 +45,7 @@ async def test_identifier_is_accepted_as_typed(agent, field, typed_value, expect
         ("creditorId", "ES12000B12345674", "invalid_creditor_id"),
         ("creditorId", "", "invalid_creditor_id"),
         ("bic", "CAIX", "invalid_bic"),
-        ("phone", "ask Inés", "string_pattern_mismatch"),
+        ("phone", "ask Inés", "invalid_phone"),
         ("calloutCents", 0, "greater_than_equal"),
     ],
 )

@@ -11,6 +11,7 @@ from stdnum.iban import validate as validate_iban
 
 from jacaranda.schemas.base import ApiModel, Latitude, Longitude, Name, Text
 from jacaranda.schemas.price_items import PriceCents, VatRate
+from jacaranda.schemas.users import Phone
 
 Identifier = Annotated[Text, StringConstraints(max_length=60)]
 
@@ -22,7 +23,7 @@ def _create_validator(validate: Callable[[str], str], error_type: LiteralString)
         try:
             return validate(value)
         except ValidationError as error:
-            raise PydanticCustomError(error_type, "{cause}", {"cause": error.message}) from error
+            raise PydanticCustomError(error_type, "{cause}", {"cause": str(error)}) from error
 
     return AfterValidator(validate_identifier)
 
@@ -33,7 +34,7 @@ class OperatorSettingsPatch(ApiModel):
     company_name: Name | None = None
     company_address: Annotated[Text, StringConstraints(min_length=5, max_length=300)] | None = None
     tax_id: Annotated[Identifier, _create_validator(nif.validate, "invalid_tax_id")] | None = None
-    phone: Annotated[Identifier, Field(pattern=r"^[+(]*([0-9][ ()./-]*){6,17}$")] | None = None
+    phone: Phone | None = None
     iban: Annotated[Identifier, _create_validator(validate_iban, "invalid_iban")] | None = None
     # Null removes it, and so does a new IBAN that comes without one.
     bic: Annotated[Identifier, _create_validator(validate_bic, "invalid_bic")] | None = None
