@@ -1,0 +1,3 @@
+export const realtimeDependencies = {};
+
+export function defineBackgroundTasks() {}

@@ -1,0 +1,10 @@
+import { useApiQuery } from './base';
+import { catalogueKeys, fetchCatalogue } from '../services/catalogue';
+
+export function useCatalogueQuery() {
+  return useApiQuery({
+    queryKey: catalogueKeys.all,
+    fetchData: fetchCatalogue,
+    dependsOn: ['price-items', 'settings'],
+  });
+}

@@ -1,0 +1,17 @@
+/** A value with subscribers, in the shape that `useSyncExternalStore` takes. */
+export function createStore(initialState) {
+  const listeners = new Set();
+  let state = initialState;
+  return {
+    getState: () => state,
+    setState(nextState) {
+      if (nextState === state) return;
+      state = nextState;
+      listeners.forEach((listener) => listener(state));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
