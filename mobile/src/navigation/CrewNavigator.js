@@ -1,0 +1,11 @@
+import { collectScreens } from './screenGroups';
+import { StackNavigator } from './StackNavigator';
+import { ACCOUNT_TAB, CHATS_TAB, TabNavigator } from './TabNavigator';
+import { JobsScreen } from '../screens/crew/JobsScreen';
+
+const TABS = [{ name: 'Jobs', icon: 'briefcase', component: JobsScreen }, CHATS_TAB, ACCOUNT_TAB];
+const SCREENS = { Tabs: () => <TabNavigator tabs={TABS} />, ...collectScreens('crew') };
+
+export function CrewNavigator() {
+  return <StackNavigator screens={SCREENS} />;
+}

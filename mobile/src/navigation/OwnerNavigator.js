@@ -1,0 +1,19 @@
+import { collectScreens } from './screenGroups';
+import { StackNavigator } from './StackNavigator';
+import { ACCOUNT_TAB, CHATS_TAB, TabNavigator } from './TabNavigator';
+import { HomeScreen } from '../screens/owner/HomeScreen';
+import { PropertiesScreen } from '../screens/owner/PropertiesScreen';
+import { RequestsScreen } from '../screens/owner/RequestsScreen';
+
+const TABS = [
+  { name: 'Home', icon: 'home', component: HomeScreen },
+  { name: 'Properties', icon: 'business', component: PropertiesScreen },
+  { name: 'Requests', icon: 'construct', component: RequestsScreen },
+  CHATS_TAB,
+  ACCOUNT_TAB,
+];
+const SCREENS = { Tabs: () => <TabNavigator tabs={TABS} />, ...collectScreens('owner') };
+
+export function OwnerNavigator() {
+  return <StackNavigator screens={SCREENS} />;
+}
