@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillField, pressControl } from '../support/interactions';
+import { renderApp, server } from '../support/renderApp';
+
+it('resets a password with the emailed code', async () => {
+  const { user } = await server.createOwner();
+  await renderApp();
+  await pressControl('Sign in');
+  await fillField('Email', user.email);
+  await pressControl('Forgot your password?');
+  await pressControl('Send the code');
+  await screen.findByText('Check your email');
+  await server.advanceClock();
+  const emails = await server.anonymous.get('/dev/emails');
+  const { body } = emails.findLast(
+    ({ recipient, subject }) => recipient === user.email && /reset/.test(subject),
+  );
+
+  await fillField('Six-digit code', body.match(/\d{6}/)[0]);
+  await fillField('New password', 'another password');
+  await pressControl('Save and sign in');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});

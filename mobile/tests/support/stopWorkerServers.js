@@ -1,0 +1,1 @@
+module.exports = () => Promise.all(globalThis.workerServers.map(({ stopServer }) => stopServer()));
