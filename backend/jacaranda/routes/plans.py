@@ -82,6 +82,6 @@ async def cancel_plan(
 
 @router.post("/owners/{owner_id}/pause-plans", status_code=204)
 async def pause_owner_plans(
-    context: RequestContext, _agent: Support, run_once: RunOnce, owner_id: UUID
+    context: RequestContext, agent: Support, run_once: RunOnce, owner_id: UUID
 ) -> None:
-    await run_once(lambda: plans.suspend_owner_plans(context, owner_id))
+    await run_once(lambda: plans.suspend_owner_plans(context, agent, owner_id))

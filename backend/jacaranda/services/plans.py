@@ -6,6 +6,7 @@ from sqlalchemy import exists, select, true
 
 from jacaranda.core.clock import get_business_date
 from jacaranda.core.errors import ConflictError, InvalidInputError
+from jacaranda.models.audit import AuditArea
 from jacaranda.models.invoices import Invoice, InvoiceStatus
 from jacaranda.models.notifications import NotificationTopic
 from jacaranda.models.plans import Plan, PlanStatus, PlanType
@@ -14,6 +15,7 @@ from jacaranda.models.properties import Property
 from jacaranda.models.users import Role, User
 from jacaranda.schemas.plans import PlanInput, PlanPauseInput
 from jacaranda.services import pricing
+from jacaranda.services.audit import record_audit_entry
 from jacaranda.services.catalogue import get_callout_line, get_fixed_price_line
 from jacaranda.services.context import Actor, Context
 from jacaranda.services.invoices import check_billing_details
@@ -153,7 +155,7 @@ async def cancel_plans(context: Context, condition: Scope) -> None:
         await _cancel_locked_plan(context, plan)
 
 
-async def suspend_owner_plans(context: Context, owner_id: UUID) -> UUID:
+async def suspend_owner_plans(context: Context, agent: Actor, owner_id: UUID) -> UUID:
     """Pause every plan of an owner with unpaid invoices, and cancel the booked visits."""
     await get_scoped_record(context, User, owner_id, User.role == Role.OWNER)
     for plan in await _lock_open_plans(context, Plan.owner_id == owner_id):
@@ -163,4 +165,6 @@ async def suspend_owner_plans(context: Context, owner_id: UUID) -> UUID:
             await _change_status(context, plan, PlanStatus.PAUSED)
             home = await context.session.get_one(Property, plan.property_id)
             notify_user(context, owner_id, PLAN_SUSPENDED, plan.id, property_name=home.name)
+    title_key = "plans.audit.plans_suspended"
+    record_audit_entry(context, agent, AuditArea.MONEY, title_key, subject_user_id=owner_id)
     return owner_id
