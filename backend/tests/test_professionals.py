@@ -35,3 +35,15 @@ async def test_rating_on_approval_changes_the_mean_and_shows_as_a_review(harness
     [review] = detail["recentReviews"]
     assert (detail["rating"], detail["ratingCount"]) == (4.7, 3)
     assert review.items() >= (verdict | {"authorFirstName": "Karin", "category": "pool"}).items()
+
+
+async def test_list_pages_through_every_professional(harness):
+    owner = await create_owner(harness)
+    for name in ("Mateo Ruiz", "Carmen Vega"):
+        await create_crew(harness, name)
+
+    first_page = read_body(await owner.get("/professionals?limit=1"))
+    last_page = read_body(await owner.get(f"/professionals?cursor={first_page['nextCursor']}"))
+
+    items = first_page["items"] + last_page["items"]
+    assert [item["name"] for item in items] == ["Mateo Ruiz", "Carmen Vega"]

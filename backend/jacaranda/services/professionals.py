@@ -1,10 +1,10 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, func, select, update
+from sqlalchemy import Text, any_, bindparam, func, select, update
 
 from jacaranda.core.errors import NotFoundError
-from jacaranda.core.pagination import PageQuery, fetch_page
+from jacaranda.core.pagination import CompiledList, PageQuery
 from jacaranda.models.price_items import Category
 from jacaranda.models.professionals import Professional, Review, calculate_mean_rating
 from jacaranda.models.users import User
@@ -21,7 +21,6 @@ from jacaranda.services.context import Context
 IS_BOOKABLE = Professional.vetted & Professional.user.has(User.is_active)
 RECENT_REVIEW_COUNT = 10
 
-# Plain columns, as building ORM objects would be most of the cost of the list.
 _SELECT_PROFILES = (
     select(
         Professional.id,
@@ -38,23 +37,25 @@ _SELECT_PROFILES = (
     .join(Professional.user)
     .where(Professional.vetted, User.is_active)
 )
+_ALL_PROFILES = CompiledList(_SELECT_PROFILES, [Professional.id], descending=False)
+_PROFILES_BY_CATEGORY = CompiledList(
+    _SELECT_PROFILES.where(bindparam("category", type_=Text) == any_(Professional.categories)),
+    [Professional.id],
+    descending=False,
+)
 
 
-def _get_profile_fields(row: Row[*tuple[Any, ...]]) -> dict[str, Any]:
-    return row._asdict() | {"rating": calculate_mean_rating(row.rating_sum, row.rating_count)}
+def _add_mean_rating(row: dict[str, Any]) -> dict[str, Any]:
+    return row | {"rating": calculate_mean_rating(row["rating_sum"], row["rating_count"])}
 
 
 async def list_professionals(
     context: Context, category: Category | None, page: PageQuery
 ) -> Page[ProfessionalResponse]:
-    statement = _SELECT_PROFILES
-    if category:
-        statement = statement.where(Professional.categories.contains([category.value]))
-    rows, next_cursor = await fetch_page(
-        context.session, statement, page, [Professional.id], descending=False
-    )
-    items = [ProfessionalResponse.model_validate(_get_profile_fields(row)) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    profiles = _PROFILES_BY_CATEGORY if category else _ALL_PROFILES
+    fields = await profiles.fetch_page(context.runtime.database, page, category=category)
+    items = [_add_mean_rating(row) for row in fields["items"]]
+    return Page[ProfessionalResponse].model_validate(fields | {"items": items})
 
 
 async def _list_recent_reviews(context: Context, professional_id: UUID) -> list[ReviewResponse]:
@@ -79,7 +80,9 @@ async def get_professional_detail(
     if row is None:
         raise NotFoundError("Professional", professional_id)
     recent_reviews = await _list_recent_reviews(context, professional_id)
-    return ProfessionalDetailResponse(**_get_profile_fields(row), recent_reviews=recent_reviews)
+    return ProfessionalDetailResponse(
+        **_add_mean_rating(row._asdict()), recent_reviews=recent_reviews
+    )
 
 
 async def is_crew_bookable(context: Context, crew_id: UUID) -> bool:

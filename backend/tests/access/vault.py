@@ -46,4 +46,7 @@ RULES = {
     "cancel_email_change": Rule(ANY_USER),
     "send_confirmation_code": Rule(ANY_USER),
     "confirm_email": Rule(ANY_USER),
+    "request_export": Rule(ANY_USER),
+    "list_exports": Rule(ANY_USER),
+    "delete_account": Rule(ANY_USER),
 }

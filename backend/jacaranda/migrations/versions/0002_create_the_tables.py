@@ -243,6 +243,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_tokens_user_id"), "auth_tokens", ["user_id"], unique=False)
     op.create_table(
+        "data_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("file_key", sa.Uuid(), nullable=False),
+        sa.Column("archive_key", sa.Uuid(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_data_exports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_data_exports")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_data_exports_user_id")),
+    )
+    op.create_index(
+        op.f("ix_data_exports_expires_at"), "data_exports", ["expires_at"], unique=False
+    )
+    op.create_table(
         "days_off",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("crew_id", sa.Uuid(), nullable=False),
