@@ -3,6 +3,7 @@ from dataclasses import replace
 
 import pytest
 
+from jacaranda.core.localization import Locale
 from jacaranda.models.payments import PaymentMethod, SepaMandate
 from tests.support.billing import (
     IBAN,
@@ -158,3 +159,11 @@ async def test_mandate_stores_the_iban_encrypted(harness, owner):
 
     [mandate] = await harness.list_rows(SepaMandate)
     assert IBAN.encode() not in mandate.encrypted_iban
+
+
+async def test_countries_are_named_in_the_owners_language(harness):
+    owner = await create_owner(harness, locale=Locale.GERMAN)
+
+    countries = read_body(await owner.get("/payment-methods/countries"))["items"]
+
+    assert {"code": "SE", "name": "Schweden"} in countries

@@ -6,7 +6,12 @@ from fastapi.responses import HTMLResponse
 from jacaranda.core.localization import Locale
 from jacaranda.http.dependencies import Owner, Paging, RequestContext, RunOnce
 from jacaranda.schemas.base import Page
-from jacaranda.schemas.payments import CardSetupResponse, MandateInput, PaymentMethodResponse
+from jacaranda.schemas.payments import (
+    CardSetupResponse,
+    CountryResponse,
+    MandateInput,
+    PaymentMethodResponse,
+)
 from jacaranda.services import card_setups, payment_methods, sepa_mandates
 
 router = APIRouter(prefix="/payment-methods", tags=["payment-methods"])
@@ -17,6 +22,12 @@ async def list_payment_methods(
     context: RequestContext, owner: Owner, page: Paging
 ) -> Page[PaymentMethodResponse]:
     return await payment_methods.list_payment_methods(context, owner, page)
+
+
+@router.get("/countries")
+async def list_countries(owner: Owner) -> Page[CountryResponse]:
+    """Every country that a mandate's address can name, on one page, in the owner's language."""
+    return Page(items=sepa_mandates.list_countries(owner.locale), next_cursor=None)
 
 
 @router.post("/sepa", status_code=201)

@@ -36,6 +36,11 @@ class MandateInput(ApiModel):
     bic: Annotated[Text, StringConstraints(max_length=20)] | None = None
 
 
+class CountryResponse(ApiModel):
+    code: str
+    name: str
+
+
 class CardSetupResponse(ApiModel):
     id: UUID
     url: str

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, func, or_, select, true
+from sqlalchemy import ColumnElement, Select, func, or_, select, true
 
 from jacaranda.core.pagination import PageQuery, fetch_page
 from jacaranda.models.invoices import Invoice, InvoiceSeries, InvoiceStatus
@@ -32,7 +32,7 @@ IS_UNSETTLED = Invoice.status.in_([InvoiceStatus.OPEN, InvoiceStatus.FAILED])
 PAYABLE_STATES = {PaymentState.DUE, PaymentState.FAILED}
 
 
-def build_attention_condition(now: datetime) -> Scope:
+def build_attention_condition(now: datetime | ColumnElement[datetime]) -> Scope:
     """Match failed payments, invoices unpaid for 30 days and refunds that need a transfer."""
     return (
         IS_UNSETTLED

@@ -4,15 +4,17 @@ import re
 import secrets
 from uuid import UUID
 
-from babel.core import get_global
+import babel
+from anyascii import anyascii
 from schwifty import BIC, IBAN
 from schwifty.exceptions import SchwiftyException
 
 from jacaranda.core.encryption import encrypt_text
 from jacaranda.core.errors import ConflictError, InvalidInputError
+from jacaranda.core.localization import Locale
 from jacaranda.models.operator_settings import OperatorSettings
 from jacaranda.models.payments import PaymentMethod, PaymentMethodKind, SepaMandate
-from jacaranda.schemas.payments import MandateInput, MandateTerms
+from jacaranda.schemas.payments import CountryResponse, MandateInput, MandateTerms
 from jacaranda.services.billing_notifications import MANDATE_DISABLED, notify_invoice_owner
 from jacaranda.services.context import Actor, Context
 from jacaranda.services.operator_settings import get_operator_settings
@@ -26,6 +28,7 @@ from jacaranda.services.transactions import Payment, fail_payment
 
 NOTICE_DAYS = 5
 MANDATE_DISABLING_CODES = {"AC01", "AC04", "AC06", "AG01", "MD01", "MD07"}
+COUNTRY_CODES = frozenset(babel.core.get_global("territory_zones")) - {"001", "ZZ"}
 EEA_COUNTRY_CODES = {
     *("AT", "BE", "BG", "CY", "CZ", "DE", "DK", "EE", "ES", "FI", "FR", "GR", "HR", "HU", "IE"),
     *("IS", "IT", "LI", "LT", "LU", "LV", "MT", "NL", "NO", "PL", "PT", "RO", "SE", "SI", "SK"),
@@ -51,6 +54,12 @@ async def get_creditor_settings(context: Context) -> OperatorSettings:
         detail = "operator settings need company_name, company_address, iban and creditor_id"
         raise ConflictError("sepa_unavailable", detail)
     return operator
+
+
+def list_countries(locale: Locale) -> list[CountryResponse]:
+    names = babel.Locale(locale).territories
+    countries = [CountryResponse(code=code, name=names[code]) for code in COUNTRY_CODES]
+    return sorted(countries, key=lambda country: anyascii(country.name))
 
 
 def _remove_separators(text: str) -> str:
@@ -86,7 +95,7 @@ def _resolve_bic(iban: IBAN, text: str | None) -> str | None:
 
 
 def _check_debtor(form: MandateInput) -> None:
-    if form.address.country.upper() not in get_global("territory_languages"):
+    if form.address.country.upper() not in COUNTRY_CODES:
         detail = f"country={form.address.country!r} is not an ISO 3166-1 alpha-2 code"
         raise InvalidInputError("invalid_country", detail, "address.country")
     texts = {

@@ -40,6 +40,7 @@ RULES = {
     "record_payment_return": Rule(SUPPORT, build_invoice_call({"reasonCode": "AM04"})),
     "issue_credit_note": Rule(SUPPORT, build_invoice_call({"amountCents": 1, "reason": "Late"})),
     "list_payment_methods": Rule(OWNER),
+    "list_countries": Rule(OWNER),
     "sign_sepa_mandate": Rule(OWNER, json=billing.build_mandate_input()),
     "create_card_setup": Rule(OWNER),
     "complete_card_setup": Rule(OWNER, build_card_setup_call),

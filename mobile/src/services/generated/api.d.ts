@@ -933,6 +933,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/payment-methods/countries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Countries
+         * @description Every country that a mandate's address can name, on one page, in the owner's language.
+         */
+        get: operations["list_countries"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/payment-methods/sepa": {
         parameters: {
             query?: never;
@@ -2590,6 +2610,13 @@ export interface components {
             /** Password */
             password: string;
         };
+        /** CountryResponse */
+        CountryResponse: {
+            /** Code */
+            code: string;
+            /** Name */
+            name: string;
+        };
         /** CreditNoteInput */
         CreditNoteInput: {
             /** Amountcents */
@@ -3631,6 +3658,13 @@ export interface components {
         Page_BankImportSummary_: {
             /** Items */
             items: components["schemas"]["BankImportSummary"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[CountryResponse] */
+        Page_CountryResponse_: {
+            /** Items */
+            items: components["schemas"]["CountryResponse"][];
             /** Nextcursor */
             nextCursor: string | null;
         };
@@ -7871,6 +7905,44 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_PaymentMethodResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_countries: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_CountryResponse_"];
                 };
             };
             /** @description Client Error */
