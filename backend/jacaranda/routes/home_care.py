@@ -1,12 +1,20 @@
+from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response
 
+from jacaranda.core.clock import get_business_date
 from jacaranda.core.pdf import PDF_MEDIA_TYPE
+from jacaranda.http.dependencies import (
+    Owner,
+    OwnerOrSupport,
+    Paging,
+    RequestContext,
+    RunOnce,
+    get_runtime,
+)
 from jacaranda.http.transfers import build_download_headers
-
-from jacaranda.http.dependencies import Owner, OwnerOrSupport, Paging, RequestContext, RunOnce, get_runtime
 from jacaranda.models.visit_reports import ReadingKind
 from jacaranda.schemas.base import CalendarDate, Page
 from jacaranda.schemas.home_care import (
@@ -76,16 +84,22 @@ async def list_readings(
     return await readings.list_readings(context, actor, property_id, kind, page)
 
 
-@router.get("/visit-record", response_class=Response, responses={200: {"content": {PDF_MEDIA_TYPE: {}}}})
+@router.get(
+    "/visit-record", response_class=Response, responses={200: {"content": {PDF_MEDIA_TYPE: {}}}}
+)
 async def download_visit_record(
     request: Request,
     owner: Owner,
     property_id: UUID,
-    start_date: Annotated[CalendarDate, Query(alias="startDate")],
-    end_date: Annotated[CalendarDate, Query(alias="endDate")],
+    start_date: Annotated[CalendarDate | None, Query(alias="startDate")] = None,
+    end_date: Annotated[CalendarDate | None, Query(alias="endDate")] = None,
 ) -> Response:
+    """Return a PDF of the period's finished visits. The default period is the past year."""
+    runtime = get_runtime(request)
+    end_date = end_date or get_business_date(runtime.gateways.clock.get_current_time())
+    start_date = start_date or end_date - timedelta(days=visit_record.MAX_PERIOD_DAYS)
     content = await visit_record.create_visit_record_pdf(
-        get_runtime(request), owner, property_id, start_date, end_date
+        runtime, owner, property_id, start_date, end_date
     )
     headers = build_download_headers(f"visits-{start_date}-{end_date}.pdf")
     return Response(content, media_type=PDF_MEDIA_TYPE, headers=headers)

@@ -25,7 +25,11 @@ from jacaranda.services.context import Context
 from jacaranda.services.scopes import Scope
 
 MAX_REMINDER_LEAD_DAYS = 7
-PERFORMED_VISIT_STATUSES = (VisitStatus.FINISHED, VisitStatus.APPROVED, VisitStatus.REVISION_REQUESTED)
+PERFORMED_VISIT_STATUSES = (
+    VisitStatus.FINISHED,
+    VisitStatus.APPROVED,
+    VisitStatus.REVISION_REQUESTED,
+)
 ORDERED_STATUSES = (RequestStatus.ACCEPTED, RequestStatus.SCHEDULED, RequestStatus.IN_PROGRESS)
 
 AnyRow = Row[*tuple[Any, ...]]
