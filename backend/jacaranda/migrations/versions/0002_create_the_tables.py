@@ -555,6 +555,25 @@ def upgrade() -> None:
         op.f("ix_card_setups_payment_method_id"), "card_setups", ["payment_method_id"], unique=False
     )
     op.create_table(
+        "care_settings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("daily_allowance_litres", sa.Integer(), nullable=False),
+        sa.Column("inspection_interval_days", sa.Integer(), nullable=True),
+        sa.Column("reminder_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_care_settings_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_care_settings")),
+        sa.UniqueConstraint("property_id", name=op.f("uq_care_settings_property_id")),
+    )
+    op.create_index(
+        op.f("ix_care_settings_reminder_due_at"), "care_settings", ["reminder_due_at"], unique=False
+    )
+    op.create_table(
         "devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -665,6 +684,29 @@ def upgrade() -> None:
         ["tag"],
         unique=True,
         postgresql_where=sa.text("is_in_custody"),
+    )
+    op.create_table(
+        "occupancy_periods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.CheckConstraint(
+            "start_date <= end_date", name=op.f("ck_occupancy_periods_ordered_dates")
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_occupancy_periods_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_occupancy_periods")),
+    )
+    op.create_index(
+        op.f("ix_occupancy_periods_property_id_start_date_id"),
+        "occupancy_periods",
+        ["property_id", "start_date", "id"],
+        unique=False,
     )
     op.create_table(
         "plans",
@@ -1283,6 +1325,43 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_check_ins_visit_id"), "check_ins", ["visit_id"], unique=False)
     op.create_table(
+        "checklist_answers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("item", sa.Text(), nullable=False),
+        sa.Column(
+            "result",
+            sa.Enum(
+                "ok",
+                "problem",
+                "not_applicable",
+                name="checklistresult",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("crew_id", sa.Uuid(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["crew_id"],
+            ["users.id"],
+            name=op.f("fk_checklist_answers_crew_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["visit_id"],
+            ["visits.id"],
+            name=op.f("fk_checklist_answers_visit_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklist_answers")),
+        sa.UniqueConstraint("visit_id", "item", name=op.f("uq_checklist_answers_visit_id_item")),
+    )
+    op.create_index(
+        op.f("ix_checklist_answers_visit_id"), "checklist_answers", ["visit_id"], unique=False
+    )
+    op.create_table(
         "crew_positions",
         sa.Column("visit_id", sa.Uuid(), nullable=False),
         sa.Column("crew_id", sa.Uuid(), nullable=False),
@@ -1365,6 +1444,55 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_file_attachments_visit_id"), "file_attachments", ["visit_id"], unique=False
     )
+    op.create_table(
+        "findings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("photo_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "plumbing",
+                "electrical",
+                "pool",
+                "garden",
+                "cleaning",
+                "handyman",
+                "inspection",
+                "other",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "urgency",
+            sa.Enum(
+                "low", "normal", "high", "emergency", name="urgency", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("crew_id", sa.Uuid(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["crew_id"], ["users.id"], name=op.f("fk_findings_crew_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["service_requests.id"],
+            name=op.f("fk_findings_request_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_findings_visit_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_findings")),
+    )
+    op.create_index(op.f("ix_findings_request_id"), "findings", ["request_id"], unique=False)
+    op.create_index(op.f("ix_findings_visit_id"), "findings", ["visit_id"], unique=False)
     op.create_table(
         "invoices",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1585,6 +1713,48 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_photos_visit_id"), "photos", ["visit_id"], unique=False)
     op.create_table(
+        "readings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "ph", "chlorine", "water_meter", name="readingkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("value", sa.Double(), nullable=False),
+        sa.Column("taken_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("photo_key", sa.Uuid(), nullable=True),
+        sa.Column("is_new_meter", sa.Boolean(), nullable=False),
+        sa.Column("used_litres", sa.BigInteger(), nullable=True),
+        sa.Column("previous_taken_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("crew_id", sa.Uuid(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["crew_id"], ["users.id"], name=op.f("fk_readings_crew_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_readings_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["visit_id"], ["visits.id"], name=op.f("fk_readings_visit_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_readings")),
+        sa.UniqueConstraint("visit_id", "kind", name=op.f("uq_readings_visit_id_kind")),
+    )
+    op.create_index(
+        op.f("ix_readings_property_id_kind_taken_at_id"),
+        "readings",
+        ["property_id", "kind", "taken_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_readings_visit_id"), "readings", ["visit_id"], unique=False)
+    op.create_table(
         "reviews",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("professional_id", sa.Uuid(), nullable=False),
@@ -1682,6 +1852,49 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_visit_status_changes_visit_id"), "visit_status_changes", ["visit_id"], unique=False
     )
+    op.create_table(
+        "leak_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("reading_id", sa.Uuid(), nullable=False),
+        sa.Column("allowed_litres", sa.Integer(), nullable=False),
+        sa.Column("empty_day_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_leak_alerts_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reading_id"],
+            ["readings.id"],
+            name=op.f("fk_leak_alerts_reading_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["service_requests.id"],
+            name=op.f("fk_leak_alerts_request_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leak_alerts")),
+        sa.UniqueConstraint("reading_id", name=op.f("uq_leak_alerts_reading_id")),
+    )
+    op.create_index(
+        op.f("ix_leak_alerts_created_at"),
+        "leak_alerts",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL AND acknowledged_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_leak_alerts_property_id"), "leak_alerts", ["property_id"], unique=False
+    )
+    op.create_index(op.f("ix_leak_alerts_request_id"), "leak_alerts", ["request_id"], unique=False)
     op.create_table(
         "transactions",
         sa.Column("id", sa.Uuid(), nullable=False),

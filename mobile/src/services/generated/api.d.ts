@@ -449,6 +449,130 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/properties/{property_id}/care": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Care Status */
+        get: operations["get_care_status"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Update Care Settings */
+        patch: operations["update_care_settings"];
+        trace?: never;
+    };
+    "/properties/{property_id}/occupancy-periods": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Occupancy Periods */
+        get: operations["list_occupancy_periods"];
+        put?: never;
+        /** Create Occupancy Period */
+        post: operations["create_occupancy_period"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/properties/{property_id}/occupancy-periods/{period_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete Occupancy Period */
+        delete: operations["delete_occupancy_period"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/properties/{property_id}/readings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Readings */
+        get: operations["list_readings"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/properties/{property_id}/visit-record": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Download Visit Record
+         * @description Return a PDF of the period's finished visits. The default period is the past year.
+         */
+        get: operations["download_visit_record"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/home-checks/offer": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Home Check Offer */
+        get: operations["get_home_check_offer"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/home-checks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Order Home Check */
+        post: operations["order_home_check"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/billing-overview": {
         parameters: {
             query?: never;
@@ -767,6 +891,57 @@ export interface paths {
         put?: never;
         /** Sign In Keys */
         post: operations["sign_in_keys"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/leak-alerts/{alert_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Leak Alert */
+        get: operations["get_leak_alert"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/leak-alerts/{alert_id}/dismiss": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Dismiss Leak Alert */
+        post: operations["dismiss_leak_alert"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/leak-alerts/{alert_id}/request": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Leak Request */
+        post: operations["create_leak_request"];
         delete?: never;
         options?: never;
         head?: never;
@@ -2129,6 +2304,111 @@ export interface paths {
         patch: operations["update_profile"];
         trace?: never;
     };
+    "/visit-reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Visit Reports
+         * @description Return the reports of several visits, which a crew's phone stores for offline use.
+         */
+        get: operations["list_visit_reports"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/visit-reports/{visit_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Visit Report */
+        get: operations["get_visit_report"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/visits/{visit_id}/checklist-answers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record Checklist Answers */
+        post: operations["record_checklist_answers"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/visits/{visit_id}/readings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record Reading */
+        post: operations["record_reading"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/visits/{visit_id}/findings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Finding */
+        post: operations["create_finding"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/findings/{finding_id}/request": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Finding Request */
+        post: operations["create_finding_request"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/visits/{visit_id}/depart": {
         parameters: {
             query?: never;
@@ -2507,6 +2787,39 @@ export interface components {
             /** Url */
             url: string;
         };
+        /**
+         * CareSettingsPatch
+         * @description An omitted field keeps its value. Null clears `inspectionIntervalDays`.
+         */
+        CareSettingsPatch: {
+            /** Dailyallowancelitres */
+            dailyAllowanceLitres?: number | null;
+            /** Inspectionintervaldays */
+            inspectionIntervalDays?: number | null;
+        };
+        /** CareStatus */
+        CareStatus: {
+            /** Dailyallowancelitres */
+            dailyAllowanceLitres: number;
+            /** Inspectionintervaldays */
+            inspectionIntervalDays: number | null;
+            /** Lastcheckedon */
+            lastCheckedOn: string | null;
+            /** Checkdueon */
+            checkDueOn: string | null;
+            /** Daysleft */
+            daysLeft: number | null;
+            /** Nextcheckat */
+            nextCheckAt: string | null;
+            /** Needsbooking */
+            needsBooking: boolean;
+            /** Opencheckrequestid */
+            openCheckRequestId: string | null;
+            /** Isoccupied */
+            isOccupied: boolean;
+            /** Openleakalertid */
+            openLeakAlertId: string | null;
+        };
         /** CatalogueResponse */
         CatalogueResponse: {
             /** Items */
@@ -2598,6 +2911,30 @@ export interface components {
              */
             adoptPosition: boolean;
         };
+        /** ChecklistAnswerInput */
+        ChecklistAnswerInput: {
+            /** Item */
+            item: string;
+            result: components["schemas"]["ChecklistResult"];
+        };
+        /** ChecklistInput */
+        ChecklistInput: {
+            /** Answers */
+            answers: components["schemas"]["ChecklistAnswerInput"][];
+        };
+        /** ChecklistItemResponse */
+        ChecklistItemResponse: {
+            /** Item */
+            item: string;
+            /** Label */
+            label: string;
+            result: components["schemas"]["ChecklistResult"] | null;
+        };
+        /**
+         * ChecklistResult
+         * @enum {string}
+         */
+        ChecklistResult: "ok" | "problem" | "not_applicable";
         /** CodeRedemptionInput */
         CodeRedemptionInput: {
             /**
@@ -2915,6 +3252,43 @@ export interface components {
             /** Height */
             height: number | null;
         };
+        /** FindingInput */
+        FindingInput: {
+            /** Note */
+            note: string;
+            /** Photokeys */
+            photoKeys: string[];
+            /** @default other */
+            category: components["schemas"]["Category"];
+            /** @default normal */
+            urgency: components["schemas"]["Urgency"];
+        };
+        /** FindingResponse */
+        FindingResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Visitid
+             * Format: uuid
+             */
+            visitId: string;
+            /** Note */
+            note: string;
+            /** Photokeys */
+            photoKeys: string[];
+            category: components["schemas"]["Category"];
+            urgency: components["schemas"]["Urgency"];
+            /**
+             * Receivedat
+             * Format: date-time
+             */
+            receivedAt: string;
+            /** Requestid */
+            requestId: string | null;
+        };
         /** FixedPriceResponse */
         FixedPriceResponse: {
             usage: components["schemas"]["PriceUsage"];
@@ -2929,6 +3303,34 @@ export interface components {
         HealthResponse: {
             /** Status */
             status: string;
+        };
+        /** HomeCheckInput */
+        HomeCheckInput: {
+            /**
+             * Propertyid
+             * Format: uuid
+             */
+            propertyId: string;
+            /** Confirmedtotalcents */
+            confirmedTotalCents: number;
+            /**
+             * Note
+             * @default
+             */
+            note: string;
+        };
+        /** HomeCheckOffer */
+        HomeCheckOffer: {
+            /** Lines */
+            lines: components["schemas"]["LineResponse"][];
+            /** Calloutcents */
+            calloutCents: number;
+            /** Totalcents */
+            totalCents: number;
+            /** Vatcents */
+            vatCents: number;
+            /** Checklistlabels */
+            checklistLabels: string[];
         };
         /** HomeProperty */
         HomeProperty: {
@@ -3267,6 +3669,40 @@ export interface components {
             /** Tag */
             tag: string;
         };
+        /** LeakAlertResponse */
+        LeakAlertResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            property: components["schemas"]["PropertySummary"];
+            /** Ownername */
+            ownerName: string;
+            /** Ownerphone */
+            ownerPhone: string | null;
+            /** Usedlitres */
+            usedLitres: number | null;
+            /** Previoustakenat */
+            previousTakenAt: string | null;
+            /**
+             * Takenat
+             * Format: date-time
+             */
+            takenAt: string;
+            /** Photokey */
+            photoKey: string | null;
+            /** Allowedlitres */
+            allowedLitres: number;
+            /** Emptydaycount */
+            emptyDayCount: number;
+            /** Acknowledgedat */
+            acknowledgedAt: string | null;
+            /** Resolvedat */
+            resolvedAt: string | null;
+            /** Requestid */
+            requestId: string | null;
+        };
         /** LineResponse */
         LineResponse: {
             /** Code */
@@ -3502,6 +3938,37 @@ export interface components {
          * @enum {string}
          */
         NotificationTopic: "status" | "quotes" | "completed_work" | "messages" | "assignments" | "reminders" | "billing" | "alerts";
+        /** OccupancyInput */
+        OccupancyInput: {
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            /**
+             * Enddate
+             * Format: date
+             */
+            endDate: string;
+        };
+        /** OccupancyResponse */
+        OccupancyResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            /**
+             * Enddate
+             * Format: date
+             */
+            endDate: string;
+        };
         /**
          * OperatorSettingsPatch
          * @description An omitted field keeps its value.
@@ -3724,6 +4191,13 @@ export interface components {
             /** Nextcursor */
             nextCursor: string | null;
         };
+        /** Page[OccupancyResponse] */
+        Page_OccupancyResponse_: {
+            /** Items */
+            items: components["schemas"]["OccupancyResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** Page[PaymentMethodResponse] */
         Page_PaymentMethodResponse_: {
             /** Items */
@@ -3819,6 +4293,13 @@ export interface components {
         Page_VisitDetail_: {
             /** Items */
             items: components["schemas"]["VisitDetail"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** Page[VisitReport] */
+        Page_VisitReport_: {
+            /** Items */
+            items: components["schemas"]["VisitReport"][];
             /** Nextcursor */
             nextCursor: string | null;
         };
@@ -4469,6 +4950,109 @@ export interface components {
          * @enum {string}
          */
         QuoteStatus: "sent" | "accepted" | "declined" | "expired";
+        /** ReadingInput */
+        ReadingInput: {
+            kind: components["schemas"]["ReadingKind"];
+            /** Value */
+            value: number;
+            /**
+             * Takenat
+             * Format: date-time
+             */
+            takenAt: string;
+            /** Photokey */
+            photoKey?: string | null;
+            /**
+             * Isnewmeter
+             * @default false
+             */
+            isNewMeter: boolean;
+        };
+        /**
+         * ReadingKind
+         * @enum {string}
+         */
+        ReadingKind: "ph" | "chlorine" | "water_meter";
+        /** ReadingPoint */
+        ReadingPoint: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Visitid
+             * Format: uuid
+             */
+            visitId: string;
+            kind: components["schemas"]["ReadingKind"];
+            /** Value */
+            value: number;
+            /**
+             * Takenat
+             * Format: date-time
+             */
+            takenAt: string;
+            /** Photokey */
+            photoKey: string | null;
+            /** Isnewmeter */
+            isNewMeter: boolean;
+            /** Usedlitres */
+            usedLitres: number | null;
+            /** Litresperday */
+            litresPerDay: number | null;
+            /** Wasoccupied */
+            wasOccupied: boolean;
+        };
+        /** ReadingResponse */
+        ReadingResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Visitid
+             * Format: uuid
+             */
+            visitId: string;
+            kind: components["schemas"]["ReadingKind"];
+            /** Value */
+            value: number;
+            /**
+             * Takenat
+             * Format: date-time
+             */
+            takenAt: string;
+            /** Photokey */
+            photoKey: string | null;
+            /** Isnewmeter */
+            isNewMeter: boolean;
+            /** Usedlitres */
+            usedLitres: number | null;
+            /** Litresperday */
+            litresPerDay: number | null;
+        };
+        /** ReadingSeries */
+        ReadingSeries: {
+            /** Items */
+            items: components["schemas"]["ReadingPoint"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+            healthyRange: components["schemas"]["ValueRange"];
+        };
+        /**
+         * ReportReading
+         * @description A reading that the visit asks for, with what a phone needs to check it offline.
+         */
+        ReportReading: {
+            kind: components["schemas"]["ReadingKind"];
+            /** Maxvalue */
+            maxValue: number;
+            healthyRange: components["schemas"]["ValueRange"] | null;
+            previous: components["schemas"]["ReadingResponse"] | null;
+            recorded: components["schemas"]["ReadingResponse"] | null;
+        };
         /**
          * RequestAction
          * @enum {string}
@@ -5061,6 +5645,13 @@ export interface components {
              */
             createdAt: string;
         };
+        /** ValueRange */
+        ValueRange: {
+            /** Minimum */
+            minimum: number;
+            /** Maximum */
+            maximum: number;
+        };
         /** VatSubtotalResponse */
         VatSubtotalResponse: {
             /** Vatrate */
@@ -5199,6 +5790,29 @@ export interface components {
         VisitNoteInput: {
             /** Note */
             note: string;
+        };
+        /** VisitReport */
+        VisitReport: {
+            /**
+             * Visitid
+             * Format: uuid
+             */
+            visitId: string;
+            /**
+             * Propertyid
+             * Format: uuid
+             */
+            propertyId: string;
+            /** Checklist */
+            checklist: components["schemas"]["ChecklistItemResponse"][];
+            /** Readings */
+            readings: components["schemas"]["ReportReading"][];
+            /** Findings */
+            findings: components["schemas"]["FindingResponse"][];
+            /** Occupancy */
+            occupancy: components["schemas"]["OccupancyResponse"][];
+            /** Isoccupied */
+            isOccupied: boolean;
         };
         /** VisitRequestSummary */
         VisitRequestSummary: {
@@ -6544,6 +7158,387 @@ export interface operations {
             };
         };
     };
+    get_care_status: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                property_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CareStatus"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_care_settings: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                property_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CareSettingsPatch"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CareStatus"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_occupancy_periods: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string | null;
+            };
+            header?: never;
+            path: {
+                property_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_OccupancyResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_occupancy_period: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                property_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OccupancyInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OccupancyResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_occupancy_period: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                property_id: string;
+                period_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_readings: {
+        parameters: {
+            query?: {
+                kind?: components["schemas"]["ReadingKind"];
+                limit?: number;
+                cursor?: string | null;
+            };
+            header?: never;
+            path: {
+                property_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReadingSeries"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    download_visit_record: {
+        parameters: {
+            query?: {
+                startDate?: string | null;
+                endDate?: string | null;
+            };
+            header?: never;
+            path: {
+                property_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/pdf": unknown;
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_home_check_offer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HomeCheckOffer"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    order_home_check: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["HomeCheckInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RequestDetail"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     get_billing_overview: {
         parameters: {
             query?: never;
@@ -7367,6 +8362,130 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_leak_alert: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                alert_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LeakAlertResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    dismiss_leak_alert: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                alert_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LeakAlertResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_leak_request: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                alert_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RequestDetail"];
+                };
             };
             /** @description Client Error */
             "4XX": {
@@ -11435,6 +12554,262 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["UserResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_visit_reports: {
+        parameters: {
+            query: {
+                visitId: string[];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_VisitReport_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_visit_report: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                visit_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VisitReport"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_checklist_answers: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                visit_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ChecklistInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_reading: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                visit_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReadingInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_finding: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                visit_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FindingInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FindingResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_finding_request: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                finding_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RequestDetail"];
                 };
             };
             /** @description Client Error */
