@@ -7,6 +7,7 @@ from httpx import ASGITransport, AsyncClient
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
 
+from dev.__main__ import prepare_database
 from dev.databases import create_database, drop_database, replace_database_name
 from dev.gateways import Fakes
 from dev.seeds.step_10_operator import insert_operator_settings, insert_price_list
@@ -65,3 +66,17 @@ async def harness(app, database, settings):
         insert_price_list(context)
     async with AsyncClient(transport=ASGITransport(app), base_url="http://testserver") as client:
         yield Harness(runtime, fakes, client)
+
+
+@pytest.fixture(scope="session")
+def seed_directory(tmp_path_factory):
+    return tmp_path_factory.mktemp("seeded-files")
+
+
+@pytest.fixture(scope="session")
+async def seeded_settings(database_url, seed_directory):
+    """The settings of a second database with the dev seed, which the tests that use it share."""
+    settings = build_dev_settings(f"{database_url}_seeded", seed_directory)
+    await prepare_database(settings, seed_directory, reset=True)
+    yield settings
+    await drop_database(settings.database_url)

@@ -4,7 +4,7 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 
 from dev.__main__ import create_dev_app, prepare_database
-from dev.databases import drop_database, open_connection
+from dev.databases import open_connection
 from dev.settings import build_dev_settings
 from jacaranda.models.requests import RequestStatus
 from jacaranda.models.visits import VisitStatus
@@ -45,18 +45,19 @@ async def test_dev_controls_answer_on_loopback_only(harness):
     assert statuses == {"127.0.0.1": 200, "192.0.2.1": 403}
 
 
-async def test_seed_holds_every_status_and_is_not_repeated(database_url, tmp_path):
-    url = f"{database_url}_seed"
-    settings = build_dev_settings(url, tmp_path / "files")
-    try:
-        await prepare_database(settings, tmp_path / "files", reset=False)
-        user_ids = await fetch_column(url, "SELECT id FROM users ORDER BY id")
-        await prepare_database(settings, tmp_path / "files", reset=False)
+@pytest.mark.parametrize(
+    ("table", "statuses"), [("service_requests", RequestStatus), ("visits", VisitStatus)]
+)
+async def test_seed_holds_every_status(seeded_settings, table, statuses):
+    query = f"SELECT status FROM {table}"
 
-        assert await fetch_column(url, "SELECT id FROM users ORDER BY id") == user_ids
-        assert set(await fetch_column(url, "SELECT status FROM service_requests")) == set(
-            RequestStatus
-        )
-        assert set(await fetch_column(url, "SELECT status FROM visits")) == set(VisitStatus)
-    finally:
-        await drop_database(url)
+    assert set(await fetch_column(seeded_settings.database_url, query)) == set(statuses)
+
+
+async def test_second_start_does_not_seed_again(seeded_settings, seed_directory):
+    url, query = seeded_settings.database_url, "SELECT id FROM users ORDER BY id"
+    user_ids = await fetch_column(url, query)
+
+    await prepare_database(seeded_settings, seed_directory, reset=False)
+
+    assert await fetch_column(url, query) == user_ids

@@ -36,7 +36,7 @@ async def smtp_messages(app, harness):
     handler, loop = RecordingSmtpHandler(), asyncio.get_running_loop()
     server = await loop.create_server(lambda: SMTP(handler, hostname="localhost"), "127.0.0.1", 0)
     url = AnyUrl(f"smtp://127.0.0.1:{server.sockets[0].getsockname()[1]}")
-    sender = SmtpMailSender(url, "Jacaranda <hello@example.com>")
+    sender = SmtpMailSender(url, harness.runtime.settings.mail_from)
     override_runtime(app, gateways=replace(harness.runtime.gateways, mail=sender))
     async with server:
         yield handler.messages

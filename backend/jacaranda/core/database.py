@@ -3,7 +3,7 @@
 from typing import Any, Self
 
 import asyncpg
-from sqlalchemy import URL, Select, make_url
+from sqlalchemy import URL, Delete, Select, Update, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 
 CONNECT_TIMEOUT_SECONDS = 3
@@ -38,7 +38,7 @@ def create_engine(database_url: str, **options: Any) -> AsyncEngine:
 class CompiledStatement:
     """A statement with `bindparam` placeholders, compiled once for `Database.fetch_rows`."""
 
-    def __init__(self, statement: Select[*tuple[Any, ...]]) -> None:
+    def __init__(self, statement: Select[*tuple[Any, ...]] | Update | Delete) -> None:
         compiled = statement.compile(dialect=_DIALECT)
         state = compiled.construct_expanded_state(compiled.params)
         self.sql = state.statement

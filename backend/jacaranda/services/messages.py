@@ -1,11 +1,11 @@
 """Sending and reading messages. Each is one prebuilt SQL statement in the usual case."""
 
-from collections.abc import Sequence
 from datetime import timedelta
 from functools import cache
-from typing import Any, cast
+from typing import Any
 from uuid import UUID
 
+from asyncpg import IntegrityConstraintViolationError
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import (
     CTE,
@@ -24,11 +24,10 @@ from sqlalchemy import (
     select,
     update,
 )
-from sqlalchemy.exc import IntegrityError
 from uuid_utils.compat import uuid7
 
+from jacaranda.core.database import CompiledStatement
 from jacaranda.core.errors import ConflictError, InvalidInputError
-from jacaranda.core.localization import Locale
 from jacaranda.core.pagination import PageQuery
 from jacaranda.models.files import FileAttachment, FilePurpose, StoredFile
 from jacaranda.models.outbox import OutboxMessage
@@ -41,7 +40,7 @@ from jacaranda.services import threads
 from jacaranda.services.context import Actor, Context
 from jacaranda.services.events import build_publish_expression
 from jacaranda.services.files import get_own_files
-from jacaranda.services.scopes import Scope, build_thread_scope
+from jacaranda.services.scopes import Scope, build_thread_scope, create_placeholder_actor
 
 NOTIFY_MESSAGE_RECIPIENTS = "notify_message_recipients"
 # Within this time, further unread messages from the same side cause no further notification.
@@ -57,7 +56,7 @@ _CURSOR_ADAPTER: TypeAdapter[int] = TypeAdapter(MessageSequence)
 
 
 def _match_thread(role: Role) -> Scope:
-    actor = Actor(cast(UUID, _ACTOR_ID), role, Locale.ENGLISH)
+    actor = create_placeholder_actor(role)
     return and_(ChatThread.id == _THREAD_ID, build_thread_scope(actor))
 
 
@@ -70,22 +69,13 @@ def _select_messages(messages: FromClause) -> MessageSelect:
     )
 
 
-async def _fetch_messages(
-    context: Context, statement: MessageSelect, **parameters: object
-) -> Sequence[dict[str, Any]]:
-    connection = await context.session.connection()
-    result = await connection.execute(statement, parameters)
-    names = list(result.keys())
-    return [dict(zip(names, row, strict=True)) for row in result.all()]
-
-
 @cache
-def _build_history_statement(role: Role, *, ascending: bool) -> MessageSelect:
+def _build_history_statement(role: Role, *, ascending: bool) -> CompiledStatement:
     sequence, bound = (
         ChatMessage.sequence,
         bindparam("bound_sequence", type_=ChatMessage.sequence.type),
     )
-    return (
+    return CompiledStatement(
         _select_messages(ChatMessage.__table__)
         .where(ChatMessage.thread_id == _THREAD_ID, exists().where(_match_thread(role)))
         .where(sequence > bound if ascending else sequence < bound)
@@ -107,8 +97,7 @@ async def list_messages(
 ) -> Page[MessageResponse]:
     """List newest first or, with `after`, oldest first from the following sequence number."""
     first_bound = MAX_SEQUENCE if after is None else after
-    rows = await _fetch_messages(
-        context,
+    rows = await context.runtime.database.fetch_rows(
         _build_history_statement(actor.role, ascending=after is not None),
         actor_id=actor.id,
         target_thread_id=thread_id,
@@ -160,7 +149,7 @@ def _build_insert(model: type[Any], *conditions: Scope, **columns: Any) -> CTE:
 
 
 @cache
-def _build_send_statement(role: Role) -> MessageSelect:
+def _build_send_statement(role: Role) -> CompiledStatement:
     """Store the message, its file link and its outbox entry, and publish it, atomically."""
     thread = _build_thread_update(role)
     message = _build_insert(
@@ -197,7 +186,7 @@ def _build_send_statement(role: Role) -> MessageSelect:
         {"type": "message", "threadId": message.c.thread_id, "sequence": message.c.sequence},
         [thread.c.user_id, threads.select_from_current_visit(Visit.crew_id, thread.c.request_id)],
     )
-    return (
+    return CompiledStatement(
         _select_messages(message)
         .join(thread, thread.c.last_sequence == message.c.sequence)
         .add_columns(publication)
@@ -213,7 +202,7 @@ async def _find_repeated_message(
         ChatMessage.thread_id == thread_id,
         ChatMessage.client_message_id == form.client_message_id,
     )
-    rows = await _fetch_messages(context, statement) if form.client_message_id else []
+    rows = (await context.session.execute(statement)).all() if form.client_message_id else []
     if not rows:
         return None
     message = MessageResponse.model_validate(rows[0])
@@ -228,14 +217,13 @@ async def send_message(
 ) -> MessageResponse:
     """Store a message once per `client_message_id`.
 
-    Pass an autocommit context: the thread's row lock then never spans a round trip, and the unique
-    violation of a repeat aborts only its own statement.
+    The statement commits by itself, so the thread's row lock never spans a round trip, and the
+    unique violation of a repeat aborts only its own statement.
     """
     if form.file_key:
         await get_own_files(context, actor, [form.file_key], FilePurpose.CHAT)
     try:
-        rows = await _fetch_messages(
-            context,
+        rows = await context.runtime.database.fetch_rows(
             _build_send_statement(actor.role),
             actor_id=actor.id,
             target_thread_id=thread_id,
@@ -245,7 +233,7 @@ async def send_message(
             message_file_key=form.file_key,
             now=context.now,
         )
-    except IntegrityError:
+    except IntegrityConstraintViolationError:
         rows = []
     if rows:
         if rows[0]["is_notification_pending"]:

@@ -6,10 +6,8 @@ from dataclasses import asdict, dataclass
 
 from jacaranda.core.localization import Locale, translate_text
 from jacaranda.models.base import JsonObject
-from jacaranda.models.price_items import PriceItem
+from jacaranda.models.price_items import CALLOUT_CODE, PriceItem
 from jacaranda.schemas.quotes import LineResponse
-
-CALLOUT_CODE = "CALLOUT"
 
 
 @dataclass(frozen=True)

@@ -7,6 +7,7 @@ from jacaranda.core.errors import ConflictError, InvalidInputError
 from jacaranda.core.pagination import PageQuery, fetch_page
 from jacaranda.models.files import FileAttachment, FilePurpose, StoredFile
 from jacaranda.models.key_holdings import KeyHolding, KeyHoldingStatus
+from jacaranda.models.plans import Plan
 from jacaranda.models.properties import Appliance, Property
 from jacaranda.models.requests import CLOSED_REQUEST_STATUSES, ServiceRequest
 from jacaranda.models.threads import ChatThread
@@ -17,6 +18,7 @@ from jacaranda.services.context import Actor, Context
 from jacaranda.services.events import publish_invalidation
 from jacaranda.services.files import attach_files, delete_unattached_files, detach_file
 from jacaranda.services.operator_settings import check_service_area
+from jacaranda.services.plans import cancel_plans
 from jacaranda.services.scopes import build_property_scope, get_scoped_record
 
 UNSETTLED_VISIT_STATUSES = (VisitStatus.ON_SITE, VisitStatus.PAUSED, VisitStatus.FINISHED)
@@ -143,6 +145,7 @@ async def delete_property(context: Context, owner: Actor, property_id: UUID) -> 
     """Delete the property with its plans, history and files. Its invoices remain."""
     home = await get_property(context, owner, property_id, lock=True)
     await _check_deletable(context, property_id)
+    await cancel_plans(context, Plan.property_id == property_id)
     file_keys = await _list_attached_file_keys(context, property_id)
     await context.session.execute(
         update(KeyHolding).filter_by(property_id=property_id).values(status=KeyHoldingStatus.ENDED)
