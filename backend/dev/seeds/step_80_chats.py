@@ -47,6 +47,7 @@ async def send_messages(
             else:
                 file = await files.store_upload(context, actor.id, FilePurpose.CHAT, *content)
                 form = MessageInput(file_key=await files.insert_file(context, file))
+        async with seeder.open_transaction(at=at) as context:
             await messages.send_message(context, actor, thread_id, form)
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 from jacaranda.models.price_items import Category
 from jacaranda.schemas.base import ApiModel
 from jacaranda.schemas.catalogue import CatalogueResponse
+from jacaranda.schemas.home_care import CareStatus
 from jacaranda.schemas.properties import PropertySummary
 from jacaranda.schemas.visits import VisitSummary
 
@@ -13,6 +14,7 @@ class HomeProperty(PropertySummary):
     cover_photo_key: UUID | None
     are_keys_held: bool
     last_visit_on: date | None
+    care: CareStatus
 
 
 class OwnerActionKind(StrEnum):
@@ -36,3 +38,4 @@ class HomeResponse(ApiModel):
     actions: list[OwnerAction]
     upcoming_visits: list[VisitSummary]
     catalogue: CatalogueResponse
+    home_check_cents: int | None

@@ -10,8 +10,10 @@ from jacaranda.models.requests import RequestStatus, ServiceRequest
 from jacaranda.models.visits import ACTIVE_VISIT_STATUSES, Visit, VisitStatus
 from jacaranda.schemas.base import get_record_fields
 from jacaranda.schemas.home import HomeProperty, HomeResponse, OwnerAction, OwnerActionKind
+from jacaranda.services.care_status import build_care_columns, build_care_status
 from jacaranda.services.catalogue import get_catalogue
 from jacaranda.services.context import Actor, Context
+from jacaranda.services.home_checks import find_home_check_cents
 from jacaranda.services.visit_views import build_visit_summary, select_visit_summaries
 
 MAX_SECTION_ITEM_COUNT = 20
@@ -23,17 +25,19 @@ async def _list_properties(context: Context, owner: Actor) -> list[HomeProperty]
         LogEntry.property_id == Property.id, LogEntry.visit_id.is_not(None)
     )
     result = await context.session.execute(
-        select(Property, are_keys_held, last_visit_on.scalar_subquery())
+        select(Property, *build_care_columns(context.now))
+        .add_columns(are_keys_held.label("are_keys_held"), last_visit_on.label("last_visit_on"))
         .where(Property.owner_id == owner.id)
         .order_by(Property.id)
         .limit(MAX_SECTION_ITEM_COUNT)
     )
     return [
         HomeProperty.model_validate(
-            get_record_fields(HomeProperty, home)
-            | {"are_keys_held": is_held, "last_visit_on": visit_date}
+            get_record_fields(HomeProperty, row.Property)
+            | get_record_fields(HomeProperty, row)
+            | {"care": build_care_status(row, context.now)}
         )
-        for home, is_held, visit_date in result
+        for row in result
     ]
 
 
@@ -83,9 +87,11 @@ async def get_home(context: Context, owner: Actor) -> HomeResponse:
         .order_by(Visit.scheduled_at)
         .limit(MAX_SECTION_ITEM_COUNT)
     )
+    catalogue = await get_catalogue(context)
     return HomeResponse(
         upcoming_visits=[build_visit_summary(context, row) for row in visit_rows],
         properties=await _list_properties(context, owner),
         actions=await _list_actions(context, owner),
-        catalogue=await get_catalogue(context),
+        catalogue=catalogue,
+        home_check_cents=await find_home_check_cents(context, catalogue.callout_cents),
     )

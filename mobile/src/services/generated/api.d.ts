@@ -3354,6 +3354,7 @@ export interface components {
             areKeysHeld: boolean;
             /** Lastvisiton */
             lastVisitOn: string | null;
+            care: components["schemas"]["CareStatus"];
         };
         /** HomeResponse */
         HomeResponse: {
@@ -3364,6 +3365,8 @@ export interface components {
             /** Upcomingvisits */
             upcomingVisits: components["schemas"]["VisitSummary"][];
             catalogue: components["schemas"]["CatalogueResponse"];
+            /** Homecheckcents */
+            homeCheckCents: number | null;
         };
         /** ImportProblem */
         ImportProblem: {
