@@ -26,6 +26,7 @@ class RequestAction(StrEnum):
     SEND_QUOTE = "send_quote"
     SCHEDULE_VISIT = "schedule_visit"
     CLOSE = "close"
+    TRIAGE = "triage"
 
 
 class Suggestion(ApiModel):

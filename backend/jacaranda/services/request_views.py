@@ -11,7 +11,12 @@ from jacaranda.core.pagination import AnySelect, CompiledList, PageQuery
 from jacaranda.models.professionals import Professional
 from jacaranda.models.properties import Property
 from jacaranda.models.quotes import Quote, QuoteStatus
-from jacaranda.models.requests import RequestStatus, RequestStatusChange, ServiceRequest
+from jacaranda.models.requests import (
+    CLOSED_REQUEST_STATUSES,
+    RequestStatus,
+    RequestStatusChange,
+    ServiceRequest,
+)
 from jacaranda.models.threads import ChatThread
 from jacaranda.models.users import Role, User
 from jacaranda.models.visits import Visit
@@ -84,6 +89,7 @@ def _list_allowed_actions(
         }
     else:
         conditions = {
+            RequestAction.TRIAGE: request.status not in CLOSED_REQUEST_STATUSES,
             RequestAction.SEND_QUOTE: is_quoted or request.status is RequestStatus.SUBMITTED,
             RequestAction.SCHEDULE_VISIT: needs_follow_up
             or request.status is RequestStatus.ACCEPTED,

@@ -5060,7 +5060,7 @@ export interface components {
          * RequestAction
          * @enum {string}
          */
-        RequestAction: "accept_quote" | "decline_quote" | "request_new_quote" | "cancel" | "send_quote" | "schedule_visit" | "close";
+        RequestAction: "accept_quote" | "decline_quote" | "request_new_quote" | "cancel" | "send_quote" | "schedule_visit" | "close" | "triage";
         /** RequestClosureInput */
         RequestClosureInput: {
             /** Reason */
