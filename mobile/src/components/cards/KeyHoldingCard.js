@@ -33,7 +33,11 @@ export function KeyHoldingCard({ holding, onPress }) {
     <CardRow
       icon="key"
       title={getKeyHoldingTitle(t, holding)}
-      subtitle={joinParts(t('keys.count', { count: holding.keys }), holding.tag, holding.holderName)}
+      subtitle={joinParts(
+        t('keys.count', { count: holding.keys }),
+        holding.tag,
+        holding.holderName,
+      )}
       onPress={onPress}
     >
       <Badge label={t(`keys.stages.${stage}`)} {...STAGE_APPEARANCES[stage]} />

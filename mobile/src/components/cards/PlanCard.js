@@ -25,7 +25,9 @@ export function PlanCard({ plan, onPress }) {
         {...CATEGORY_APPEARANCES[plan.type]}
         title={t(`common.visitTitles.${plan.type}`)}
         subtitle={joinParts(plan.propertyName, t(`plans.frequencies.${plan.frequency}`))}
-        badge={<Badge label={t(`plans.statuses.${plan.status}`)} {...PLAN_APPEARANCES[plan.status]} />}
+        badge={
+          <Badge label={t(`plans.statuses.${plan.status}`)} {...PLAN_APPEARANCES[plan.status]} />
+        }
       />
       <Row wrap gap="xs" justify="space-between">
         <AppText variant="caption">

@@ -11,7 +11,9 @@ export function KeyCountCard({ label, value, onChange }) {
     <CardRow
       title={label}
       subtitle={t('keys.countHint')}
-      badge={<Stepper label={label} value={value} min={minimum} max={maximum} onChange={onChange} />}
+      badge={
+        <Stepper label={label} value={value} min={minimum} max={maximum} onChange={onChange} />
+      }
     />
   );
 }

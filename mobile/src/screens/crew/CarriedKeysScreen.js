@@ -34,7 +34,11 @@ export function CarriedKeysScreen() {
         </Card>
       )}
       emptyState={
-        <EmptyState icon="key" title={t('keys.carried.emptyTitle')} message={t('keys.carried.emptyMessage')} />
+        <EmptyState
+          icon="key"
+          title={t('keys.carried.emptyTitle')}
+          message={t('keys.carried.emptyMessage')}
+        />
       }
     />
   );

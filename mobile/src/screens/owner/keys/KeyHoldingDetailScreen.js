@@ -28,7 +28,9 @@ export function KeyHoldingDetailScreen({ navigation, route }) {
                 icon="list"
                 title={t('keys.access.title')}
                 subtitle={t('keys.access.summary')}
-                onPress={() => navigation.navigate('PropertyAccess', { propertyId: holding.propertyId })}
+                onPress={() =>
+                  navigation.navigate('PropertyAccess', { propertyId: holding.propertyId })
+                }
               />
             )}
           </KeyHoldingDetails>

@@ -60,7 +60,11 @@ function KeyHoldingForm({ properties, initialPropertyId, onCreated }) {
             label={t('plans.form.property')}
             options={buildPropertyOptions(properties)}
           />
-          <KeyCountCard label={t('keys.form.count')} value={keysField.value} onChange={keysField.onChange} />
+          <KeyCountCard
+            label={t('keys.form.count')}
+            value={keysField.value}
+            onChange={keysField.onChange}
+          />
         </>
       )}
     </Screen>

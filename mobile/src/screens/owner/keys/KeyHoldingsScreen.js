@@ -25,9 +25,15 @@ export function KeyHoldingsScreen({ navigation }) {
           onPress={() => navigation.navigate('KeyHoldingDetail', { keyHoldingId: holding.id })}
         />
       )}
-      emptyState={<EmptyState icon="key" title={t('keys.offer.title')} message={t('keys.offer.message')} />}
+      emptyState={
+        <EmptyState icon="key" title={t('keys.offer.title')} message={t('keys.offer.message')} />
+      }
       footer={
-        <Button icon="add" label={t('keys.add')} onPress={() => navigation.navigate('KeyHoldingForm')} />
+        <Button
+          icon="add"
+          label={t('keys.add')}
+          onPress={() => navigation.navigate('KeyHoldingForm')}
+        />
       }
     />
   );

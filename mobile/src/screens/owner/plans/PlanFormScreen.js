@@ -29,7 +29,9 @@ function FirstVisitsCard({ visitTimes }) {
   const { formatDate, formatTime } = useFormatters();
   return (
     <Card>
-      <AppText variant="row">{t('plans.form.firstVisits', { time: formatTime(visitTimes[0]) })}</AppText>
+      <AppText variant="row">
+        {t('plans.form.firstVisits', { time: formatTime(visitTimes[0]) })}
+      </AppText>
       <Row wrap gap="xs" justify="space-between">
         {visitTimes.map((instant) => (
           <Column key={instant} gap="xs" align="center">
@@ -104,7 +106,9 @@ function PlanForm({ properties, params, onCreated }) {
       startDate: addDays(getBusinessDate(), DEFAULT_START_DELAY_DAYS),
     },
     onSubmit: (values) =>
-      createPlan({ ...values, type: offer.type, expectedPriceCents: offer.priceCents }).then(onCreated),
+      createPlan({ ...values, type: offer.type, expectedPriceCents: offer.priceCents }).then(
+        onCreated,
+      ),
   });
   const { frequency, startDate } = useWatch({ control: form.control });
   const query = usePlanPreviewQuery({ frequency, startDate });
@@ -126,9 +130,17 @@ function PlanForm({ properties, params, onCreated }) {
     <Screen isDismissible title={t('plans.add')} query={query} footer={footer}>
       {(preview) =>
         offer ? (
-          <PlanFields {...{ form, properties, preview }} selectedOffer={offer} onSelectType={setType} />
+          <PlanFields
+            {...{ form, properties, preview }}
+            selectedOffer={offer}
+            onSelectType={setType}
+          />
         ) : (
-          <EmptyState icon="repeat" title={t('plans.form.noOffers')} message={t('errors.price_not_set')} />
+          <EmptyState
+            icon="repeat"
+            title={t('plans.form.noOffers')}
+            message={t('errors.price_not_set')}
+          />
         )
       }
     </Screen>

@@ -20,10 +20,17 @@ export function PlansScreen({ navigation }) {
         )
       }
       renderItem={(plan) => (
-        <PlanCard plan={plan} onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })} />
+        <PlanCard
+          plan={plan}
+          onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
+        />
       )}
       emptyState={
-        <EmptyState icon="repeat" title={t('plans.empty.title')} message={t('plans.empty.message')} />
+        <EmptyState
+          icon="repeat"
+          title={t('plans.empty.title')}
+          message={t('plans.empty.message')}
+        />
       }
       footer={
         <Button icon="add" label={t('plans.add')} onPress={() => navigation.navigate('PlanForm')} />

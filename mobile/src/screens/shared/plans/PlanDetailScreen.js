@@ -76,7 +76,9 @@ function buildPrimaryAction(t, plan, navigation) {
   if (plan.allowedActions.includes('pause')) return <PausePlanButton plan={plan} />;
   if (plan.allowedActions.includes('resume')) return <ResumePlanButton plan={plan} />;
   if (plan.status === 'cancelled') return null;
-  return <Button label={t('plans.detail.openBilling')} onPress={() => navigation.navigate('Billing')} />;
+  return (
+    <Button label={t('plans.detail.openBilling')} onPress={() => navigation.navigate('Billing')} />
+  );
 }
 
 export function PlanDetailScreen({ navigation, route }) {
@@ -86,7 +88,8 @@ export function PlanDetailScreen({ navigation, route }) {
   const query = usePlanQuery(planId);
   const visitsQuery = useVisitsQuery({ planId, status: STARTED_STATUSES, newestFirst: true });
   const plan = query.data;
-  if (!plan || query.error?.status === 404) return <Screen title={t('plans.title')} query={query} />;
+  if (!plan || query.error?.status === 404)
+    return <Screen title={t('plans.title')} query={query} />;
 
   function openVisit(visitId) {
     navigation.navigate(user.role === 'support' ? 'StaffVisit' : 'VisitDetail', { visitId });

@@ -12,7 +12,9 @@ export function AccessLogScreen({ route }) {
       title={t('keys.log.title')}
       query={useAccessEventsQuery(route.params.propertyId)}
       renderItem={(event) => <AccessEventCard event={event} />}
-      emptyState={<EmptyState icon="list" title={t('keys.log.title')} message={t('keys.log.empty')} />}
+      emptyState={
+        <EmptyState icon="list" title={t('keys.log.title')} message={t('keys.log.empty')} />
+      }
     />
   );
 }

@@ -28,10 +28,19 @@ export function KeySignOutScreen({ navigation, route }) {
         />
       )}
       emptyState={
-        <EmptyState icon="people" title={t('keys.staff.noCrew.title')} message={t('keys.staff.noCrew.message')} />
+        <EmptyState
+          icon="people"
+          title={t('keys.staff.noCrew.title')}
+          message={t('keys.staff.noCrew.message')}
+        />
       }
       footer={
-        <KeySignOutButton tag={tag} crewId={crewId} disabled={!crewId} onSignedOut={() => navigation.goBack()} />
+        <KeySignOutButton
+          tag={tag}
+          crewId={crewId}
+          disabled={!crewId}
+          onSignedOut={() => navigation.goBack()}
+        />
       }
     />
   );

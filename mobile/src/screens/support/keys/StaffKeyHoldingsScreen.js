@@ -18,7 +18,11 @@ export function StaffKeyHoldingsScreen({ navigation }) {
       title={t('keys.title')}
       query={useKeyHoldingsQuery({ openOnly: true, tag })}
       listHeader={
-        <SearchInput placeholder={t('keys.staff.search')} maxLength={MAX_TAG_LENGTH} onSearch={setTag} />
+        <SearchInput
+          placeholder={t('keys.staff.search')}
+          maxLength={MAX_TAG_LENGTH}
+          onSearch={setTag}
+        />
       }
       renderItem={(holding) => (
         <KeyHoldingCard
