@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Protocol
 
@@ -12,5 +13,15 @@ class Classification:
     confidence: float
 
 
+@dataclass(frozen=True)
+class LabelledText:
+    text: str
+    category: Category
+    urgency: Urgency
+
+
 class Classifier(Protocol):
     async def classify_description(self, description: str) -> Classification: ...
+
+    async def load_examples(self, examples: Sequence[LabelledText]) -> None:
+        """Classify with `examples` from now on, instead of those of an earlier call."""

@@ -1,5 +1,13 @@
+from enum import StrEnum
+from uuid import UUID
+
 from jacaranda.schemas.base import ApiModel
 from jacaranda.schemas.requests import Description, PhotoKeys, Suggestion
+
+
+class PhotoProblem(StrEnum):
+    DARK = "dark"
+    BLURRED = "blurred"
 
 
 class ScanInput(ApiModel):
@@ -7,5 +15,10 @@ class ScanInput(ApiModel):
     photo_keys: PhotoKeys
 
 
+class UnusablePhoto(ApiModel):
+    file_key: UUID
+    problem: PhotoProblem
+
+
 class ScanResponse(Suggestion):
-    pass
+    unusable_photos: list[UnusablePhoto]

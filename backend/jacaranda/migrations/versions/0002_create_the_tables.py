@@ -1047,6 +1047,43 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "training_examples",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "plumbing",
+                "electrical",
+                "pool",
+                "garden",
+                "cleaning",
+                "handyman",
+                "inspection",
+                "other",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "urgency",
+            sa.Enum(
+                "low", "normal", "high", "emergency", name="urgency", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["service_requests.id"],
+            name=op.f("fk_training_examples_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_training_examples")),
+        sa.UniqueConstraint("request_id", name=op.f("uq_training_examples_request_id")),
+    )
+    op.create_table(
         "visits",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("request_id", sa.Uuid(), nullable=True),

@@ -4381,6 +4381,11 @@ export interface components {
          * @enum {string}
          */
         PhotoPhase: "before" | "during" | "after";
+        /**
+         * PhotoProblem
+         * @enum {string}
+         */
+        PhotoProblem: "dark" | "blurred";
         /** PhotoResponse */
         PhotoResponse: {
             /**
@@ -5222,6 +5227,8 @@ export interface components {
             urgency: components["schemas"]["Urgency"];
             /** Confidence */
             confidence: number;
+            /** Unusablephotos */
+            unusablePhotos: components["schemas"]["UnusablePhoto"][];
         };
         /** ScheduleResponse */
         ScheduleResponse: {
@@ -5586,6 +5593,15 @@ export interface components {
             threadCount: number;
             /** Notificationcount */
             notificationCount: number;
+        };
+        /** UnusablePhoto */
+        UnusablePhoto: {
+            /**
+             * Filekey
+             * Format: uuid
+             */
+            fileKey: string;
+            problem: components["schemas"]["PhotoProblem"];
         };
         /**
          * Urgency
