@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { useWriteQueue } from '../../context/DataContext';
+import { AppText } from '../common/AppText';
+import { ErrorBanner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { Sheet } from '../common/Sheet';
+
+/** Why a queued message has not gone out, with Retry and Discard. */
+export function QueuedMessageSheet({ operation, onClose }) {
+  const { t } = useTranslation();
+  const queue = useWriteQueue();
+
+  function closeAfter(changeOperation) {
+    changeOperation(operation.id);
+    onClose();
+  }
+
+  return (
+    <Sheet title={t(`common.operationStatus.${operation.status}`)} onClose={onClose}>
+      {operation.status === 'failed' && <ErrorBanner error={{ code: operation.errorCode }} />}
+      <AppText selectable numberOfLines={8}>
+        {operation.display.subtitle}
+      </AppText>
+      <Button
+        icon="refresh"
+        label={t('common.retry')}
+        onPress={() => closeAfter(queue.retryOperation)}
+      />
+      <Button
+        variant="destructive"
+        label={t('chat.discardMessage')}
+        onPress={() => closeAfter(queue.discardOperation)}
+      />
+    </Sheet>
+  );
+}
