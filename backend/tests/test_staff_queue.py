@@ -13,6 +13,7 @@ from jacaranda.services.notifications import PUSH_NOTIFICATION
 from tests.support.billing import create_debit_invoice, create_invoice
 from tests.support.builders import create_support_agent
 from tests.support.harness import read_body, read_error
+from tests.support.home_care import create_leak_alert
 from tests.support.jobs import (
     create_accepted_job,
     create_approved_job,
@@ -130,6 +131,16 @@ async def test_visit_of_yesterday_is_listed_as_overdue(harness):
     await harness.advance_time(days=2)
 
     assert await list_queue_kinds(job.agent) == ["overdue_visit"]
+
+
+async def test_leak_alert_is_listed_until_it_is_dismissed(harness):
+    job, alert_id = await create_leak_alert(harness)
+    [item] = (await fetch_queue(job.agent, group="alerts"))["items"]
+    assert (item["id"], item["urgency"]) == (alert_id, "high")
+
+    read_body(await job.agent.post(f"/leak-alerts/{alert_id}/dismiss"))
+
+    assert await list_queue_kinds(job.agent, group="alerts") == []
 
 
 async def test_keys_are_listed_until_their_receipt_is_confirmed(harness):

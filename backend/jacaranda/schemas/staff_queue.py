@@ -9,6 +9,7 @@ from jacaranda.schemas.base import ApiModel, Page
 
 
 class QueueGroup(StrEnum):
+    ALERTS = "alerts"
     QUOTE = "quote"
     SCHEDULE = "schedule"
     REVIEW = "review"
@@ -19,6 +20,7 @@ class QueueGroup(StrEnum):
 
 
 class QueueItemKind(StrEnum):
+    LEAK_ALERT = "leak_alert"
     SUBMITTED_REQUEST = "submitted_request"
     ACCEPTED_REQUEST = "accepted_request"
     REVISION = "revision"
@@ -41,7 +43,7 @@ class QueueItem(ApiModel):
     """One next action. A field that does not apply to `kind` is null."""
 
     kind: QueueItemKind
-    # The request, visit, check-in, key-holding, invoice, transaction, thread or outbox message.
+    # The id of the record that `kind` names, such as a check-in or an outbox message.
     id: UUID
     urgency: Urgency
     waiting_since: datetime

@@ -21,6 +21,7 @@ from sqlalchemy import (
 
 from jacaranda.core.clock import BUSINESS_TIME_ZONE
 from jacaranda.models.days_off import DaysOff
+from jacaranda.models.home_care import LEAK_ALERT_NEEDS_SUPPORT, LeakAlert
 from jacaranda.models.invoices import Invoice, InvoiceSeries, InvoiceStatus
 from jacaranda.models.key_holdings import KeyHolding, KeyHoldingStatus
 from jacaranda.models.outbox import OutboxMessage
@@ -101,6 +102,21 @@ def _select_visits(kind: Kind, record_id: Any, waiting_since: Any, **columns: An
         .outerjoin(ServiceRequest, ServiceRequest.id == Visit.request_id)
         .outerjoin(User, User.id == Visit.crew_id)
     )
+
+
+def _select_alert_items(_: ColumnElement[datetime]) -> list[ItemSelect]:
+    columns = {
+        "urgency": literal_column(f"'{Urgency.HIGH}'", Text),
+        "owner_id": Property.owner_id,
+        "property_name": Property.name,
+        "person_name": User.name,
+    }
+    return [
+        _select_items(Kind.LEAK_ALERT, LeakAlert.id, LeakAlert.created_at, **columns)
+        .join_from(LeakAlert, Property, Property.id == LeakAlert.property_id)
+        .join(User, User.id == Property.owner_id)
+        .where(LEAK_ALERT_NEEDS_SUPPORT)
+    ]
 
 
 def _select_quote_items(_: ColumnElement[datetime]) -> list[ItemSelect]:
@@ -218,6 +234,7 @@ def _select_delivery_items(_: ColumnElement[datetime]) -> list[ItemSelect]:
 
 
 SOURCE_BUILDERS: dict[QueueGroup, SourceBuilder] = {
+    QueueGroup.ALERTS: _select_alert_items,
     QueueGroup.QUOTE: _select_quote_items,
     QueueGroup.SCHEDULE: _select_schedule_items,
     QueueGroup.REVIEW: _select_review_items,

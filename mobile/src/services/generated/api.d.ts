@@ -4847,7 +4847,7 @@ export interface components {
          * QueueGroup
          * @enum {string}
          */
-        QueueGroup: "quote" | "schedule" | "review" | "keys" | "payments" | "chats" | "deliveries";
+        QueueGroup: "alerts" | "quote" | "schedule" | "review" | "keys" | "payments" | "chats" | "deliveries";
         /** QueueGroupCount */
         QueueGroupCount: {
             group: components["schemas"]["QueueGroup"];
@@ -4896,7 +4896,7 @@ export interface components {
          * QueueItemKind
          * @enum {string}
          */
-        QueueItemKind: "submitted_request" | "accepted_request" | "revision" | "abandoned_visit" | "unassigned_visit" | "day_off_visit" | "flagged_check_in" | "overdue_visit" | "key_receipt" | "key_return" | "failed_payment" | "unpaid_invoice" | "refund_due" | "unbatched_debits" | "unanswered_chat" | "stopped_delivery";
+        QueueItemKind: "leak_alert" | "submitted_request" | "accepted_request" | "revision" | "abandoned_visit" | "unassigned_visit" | "day_off_visit" | "flagged_check_in" | "overdue_visit" | "key_receipt" | "key_return" | "failed_payment" | "unpaid_invoice" | "refund_due" | "unbatched_debits" | "unanswered_chat" | "stopped_delivery";
         /** QuotableItemResponse */
         QuotableItemResponse: {
             /**
