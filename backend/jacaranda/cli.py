@@ -6,6 +6,8 @@ the workers stays small.
 
 import asyncio
 import json
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
 import typer
@@ -18,6 +20,7 @@ from jacaranda.core.log_format import configure_logging
 from jacaranda.core.settings import DatabaseSettings, ProcessSettings, Settings
 from jacaranda.migrations.runner import upgrade_database
 from jacaranda.schemas.auth import SignUpInput
+from jacaranda.services.context import Runtime
 from jacaranda.startup_checks import (
     check_file_storage,
     check_schema,
@@ -74,14 +77,23 @@ def serve_api(
     )
 
 
-async def _insert_support_user(settings: Settings, form: SignUpInput) -> None:
+@asynccontextmanager
+async def _open_production_runtime() -> AsyncIterator[Runtime]:
     from jacaranda.main import open_runtime
     from jacaranda.production import build_production_gateways
+
+    with report_invalid_variables():
+        settings = Settings()
+        gateways = build_production_gateways(settings)
+    await check_schema(settings.database_url)
+    async with open_runtime(settings, gateways) as runtime:
+        yield runtime
+
+
+async def _insert_support_user(form: SignUpInput) -> None:
     from jacaranda.services import team
 
-    await check_schema(settings.database_url)
-    gateways = build_production_gateways(settings)
-    async with open_runtime(settings, gateways) as runtime, runtime.open_transaction() as context:
+    async with _open_production_runtime() as runtime, runtime.open_transaction() as context:
         await team.create_support_user(context, form)
 
 
@@ -104,11 +116,26 @@ def create_support_user(
         problem = error.errors()[0]
         raise typer.BadParameter(problem["msg"], param_hint=f"--{problem['loc'][0]}") from None
     try:
-        with report_invalid_variables():
-            asyncio.run(_insert_support_user(Settings(), form))
+        asyncio.run(_insert_support_user(form))
     except DomainError as error:
         raise SystemExit(f"No account was created: {error.detail}") from None
     typer.echo(f"Created the support account {form.email}.")
+
+
+async def _run_training() -> None:
+    from jacaranda.services import classifier_training
+
+    async with _open_production_runtime() as runtime:
+        outcome = await classifier_training.train_classifier(runtime)
+    typer.echo(f"Confirmed requests: {outcome.confirmed_count}")
+    typer.echo(f"Score: {outcome.current_score:.1%} now, {outcome.candidate_score:.1%} retrained")
+    typer.echo("The model was replaced." if outcome.is_replaced else "The model was kept.")
+
+
+@app.command("train-classifier")
+def train_classifier() -> None:
+    """Retrain the scan on the requests that support confirmed, if that makes it score higher."""
+    asyncio.run(_run_training())
 
 
 @app.command("export-openapi")

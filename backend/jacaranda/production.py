@@ -8,6 +8,7 @@ from jacaranda.core.settings import ProcessSettings, Settings
 from jacaranda.gateways import Gateways
 from jacaranda.gateways.file_storage import create_file_storage
 from jacaranda.gateways.mail import SmtpMailSender
+from jacaranda.gateways.text_classifier import TextClassifier
 from jacaranda.http.request_log import RequestLogMiddleware
 from jacaranda.main import create_app
 from jacaranda.services.push import WebSocketPushService
@@ -20,7 +21,7 @@ def build_production_gateways(settings: Settings) -> Gateways:
         mail=SmtpMailSender(settings.smtp_url, settings.mail_from),
         push=WebSocketPushService(settings.database_url),
         payment=settings.card_gateway() if settings.card_gateway else None,
-        classifier=None,
+        classifier=TextClassifier(),
     )
 
 

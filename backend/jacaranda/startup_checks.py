@@ -8,9 +8,10 @@ import asyncpg
 from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from pydantic import ValidationError
+from sqlalchemy import NullPool
 from sqlalchemy.exc import DBAPIError
 
-from jacaranda.core.database import Database
+from jacaranda.core.database import create_engine
 from jacaranda.gateways.file_storage import create_file_storage
 from jacaranda.migrations.runner import build_alembic_config
 
@@ -37,13 +38,12 @@ def report_database_errors() -> Iterator[None]:
 
 
 async def check_schema(database_url: str) -> None:
-    database = Database(database_url, pool_size=1)
+    engine = create_engine(database_url, poolclass=NullPool)
     with report_database_errors():
-        async with database.engine.connect() as connection:
+        async with engine.connect() as connection:
             revision = await connection.run_sync(
                 lambda connection: MigrationContext.configure(connection).get_current_revision()
             )
-    await database.engine.dispose()
     head = ScriptDirectory.from_config(build_alembic_config(database_url)).get_current_head()
     if revision != head:
         raise SystemExit(

@@ -118,3 +118,11 @@ async def test_create_support_user_refuses_an_email_that_has_an_account(run_comm
     result = await run_command(*USER_ARGUMENTS, SUPPORT_PASSWORD="correct horse")
 
     assert result.output == "No account was created: email belongs to an account\n"
+
+
+@pytest.mark.usefixtures("harness")
+async def test_train_classifier_keeps_the_model_without_confirmed_requests(run_command):
+    result = await run_command("train-classifier")
+
+    first_line, _, last_line = result.output.splitlines()
+    assert (first_line, last_line) == ("Confirmed requests: 0", "The model was kept.")

@@ -11,7 +11,7 @@ from websockets.asyncio.client import connect
 
 from dev.logins import LOGINS
 from jacaranda.core.modules import import_submodules
-from tests.support.builders import PASSWORD, create_property
+from tests.support.builders import PASSWORD, create_photo, create_property
 from tests.support.harness import read_body
 from tests.support.jobs import Job, build_request_input
 from tests.support.operator import (
@@ -91,6 +91,18 @@ async def test_first_request_of_a_new_business_ends_in_a_sepa_batch_file(deploym
         "DE89370400440532013000",
         COMPLETE_SETTINGS["iban"],
     ]
+
+
+async def test_scan_answers_from_the_packaged_classifier(server):
+    owner = await server.sign_up("scan@example.com")
+    description = "The pool pump hums and the water is green"
+    scan_input = {"photoKeys": [await create_photo(owner)], "description": description}
+
+    async def fetch_category():
+        """A scan can time out while a new worker still fits its model."""
+        return (await owner.post("/requests/scan", scan_input)).json().get("category")
+
+    assert await wait_until(fetch_category) == "pool"
 
 
 async def test_no_dev_route_answers(server):
