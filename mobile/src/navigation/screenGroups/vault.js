@@ -1,6 +1,12 @@
 import { ProfessionalDetailScreen } from '../../screens/owner/professionals/ProfessionalDetailScreen';
 import { ProfessionalsScreen } from '../../screens/owner/professionals/ProfessionalsScreen';
 import {
+  DocumentEditScreen,
+  DocumentUploadScreen,
+} from '../../screens/owner/vault/DocumentScreens';
+import { LogEntryFormScreen } from '../../screens/owner/vault/LogEntryFormScreen';
+import { VaultScreen } from '../../screens/owner/vault/VaultScreen';
+import {
   AccountDeletionConfirmationScreen,
   AccountDeletionScreen,
 } from '../../screens/shared/account/AccountDeletionScreens';
@@ -23,6 +29,10 @@ export const vaultScreens = {
     AccountDeletionConfirmation: AccountDeletionConfirmationScreen,
   },
   owner: {
+    Vault: VaultScreen,
+    DocumentUpload: DocumentUploadScreen,
+    DocumentEdit: DocumentEditScreen,
+    LogEntryForm: LogEntryFormScreen,
     BillingDetails: BillingDetailsScreen,
     Professionals: ProfessionalsScreen,
     ProfessionalDetail: ProfessionalDetailScreen,
