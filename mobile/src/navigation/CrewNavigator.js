@@ -1,11 +1,17 @@
 import { collectScreens } from './screenGroups';
 import { StackNavigator } from './StackNavigator';
 import { ACCOUNT_TAB, CHATS_TAB, TabNavigator } from './TabNavigator';
+import { usePositionSharingSync } from '../components/cards/PositionSharing';
+import { useVisitAccessSync } from '../queries/accessNotes';
+import { useActiveJobsQuery, useCrewJobSync } from '../queries/crewJobs';
 import { JobsScreen } from '../screens/crew/JobsScreen';
 
 const TABS = [{ name: 'Jobs', icon: 'briefcase', component: JobsScreen }, CHATS_TAB, ACCOUNT_TAB];
 const SCREENS = { Tabs: () => <TabNavigator tabs={TABS} />, ...collectScreens('crew') };
 
 export function CrewNavigator() {
+  useCrewJobSync();
+  usePositionSharingSync(useActiveJobsQuery().data);
+  useVisitAccessSync();
   return <StackNavigator screens={SCREENS} />;
 }

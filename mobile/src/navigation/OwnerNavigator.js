@@ -1,6 +1,7 @@
 import { collectScreens } from './screenGroups';
 import { StackNavigator } from './StackNavigator';
 import { ACCOUNT_TAB, CHATS_TAB, TabNavigator } from './TabNavigator';
+import { useOwnerPrefetch } from '../queries/home';
 import { HomeScreen } from '../screens/owner/HomeScreen';
 import { PropertiesScreen } from '../screens/owner/PropertiesScreen';
 import { RequestsScreen } from '../screens/owner/RequestsScreen';
@@ -15,5 +16,6 @@ const TABS = [
 const SCREENS = { Tabs: () => <TabNavigator tabs={TABS} />, ...collectScreens('owner') };
 
 export function OwnerNavigator() {
+  useOwnerPrefetch();
   return <StackNavigator screens={SCREENS} />;
 }

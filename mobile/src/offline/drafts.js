@@ -1,3 +1,5 @@
+import { ApiError } from '../services/apiError';
+
 const DRAFT_FORMAT_VERSION = 1;
 
 /** One user's unsent input: a storage entry for each draft, and its files in one directory. */
@@ -14,8 +16,14 @@ export function createDraftStorage({ storage, fileSystem }, userId) {
     /** Copies a file out of the OS cache, and returns its path for the `fileSystem` dependency. */
     async storeDraftFile(uri, fileId) {
       const path = `${directory}/${fileId}`;
-      await fileSystem.storeFile(uri, path);
+      await fileSystem.storeFile(uri, path).catch((error) => {
+        throw new ApiError({ code: 'device_storage_full', detail: error.message });
+      });
       return path;
+    },
+    deleteDraftFile(path) {
+      // A draft that edits a queued operation also lists that operation's files.
+      if (path.startsWith(`${directory}/`)) fileSystem.deleteFile(path);
     },
     async eraseDrafts() {
       const keys = await storage.getAllKeys();

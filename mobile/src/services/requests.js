@@ -1,8 +1,17 @@
+import { getEnumValues } from './apiRules';
 import { referToAttachment } from './operations';
 
 /** @typedef {import('./generated/api').components['schemas']['RequestDetail']} RequestDetail */
 
 export const CREATE_REQUEST = 'createRequest';
+
+const CLOSED_STATUSES = ['completed', 'declined', 'cancelled'];
+export const REQUEST_FILTERS = {
+  open: {
+    status: getEnumValues('RequestStatus').filter((status) => !CLOSED_STATUSES.includes(status)),
+  },
+  closed: { status: CLOSED_STATUSES },
+};
 
 export const requestKeys = {
   getList: (filters) => ['requests', 'list', filters],

@@ -1,6 +1,7 @@
 /** @typedef {import('./generated/api').components['schemas']['VisitDetail']} VisitDetail */
 
 export const visitKeys = {
+  all: ['visits'],
   getList: (filters) => ['visits', 'list', filters],
   getDetail: (visitId) => ['visits', 'detail', visitId],
 };

@@ -7,17 +7,18 @@ import { getInputRules } from '../../services/apiRules';
  * react-hook-form with the rules of the API's input schema `schemaName`.
  *
  * `submitForm()` validates and calls `onSubmit(values)`. If that rejects, the server's field errors
- * appear beside their fields, and any other error in `submitError`.
+ * appear beside their fields, and any other error in `submitError`. `fieldAliases` maps an API
+ * field to the form field that shows its errors.
  */
-export function useApiForm({ schemaName, defaultValues, onSubmit }) {
+export function useApiForm({ schemaName, defaultValues, onSubmit, fieldAliases = {} }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues, mode: 'onTouched' });
   const { isSubmitting, isDirty, errors } = form.formState;
 
   function showServerError(error) {
-    const fieldErrors = Object.entries(error.fields ?? {}).filter(
-      ([name]) => form.getValues(name) !== undefined,
-    );
+    const fieldErrors = Object.entries(error.fields ?? {})
+      .map(([name, code]) => [fieldAliases[name] ?? name, code])
+      .filter(([name]) => form.getValues(name) !== undefined);
     fieldErrors.forEach(([name, code], index) => {
       const message = t([`errors.${code}`, 'common.validation.invalid']);
       form.setError(name, { message }, { shouldFocus: index === 0 });
