@@ -41,6 +41,11 @@ export function failWith(status, code, fields) {
 export const NETWORK_FAILURE = new FakeFailure(undefined, AxiosError.ERR_NETWORK);
 export const TIMEOUT_FAILURE = new FakeFailure(undefined, AxiosError.ECONNABORTED);
 
+function waitForAbort({ signal }) {
+  const failure = new FakeFailure(undefined, AxiosError.ERR_CANCELED);
+  return new Promise((resolve) => signal?.addEventListener('abort', () => resolve(failure)));
+}
+
 /**
  * An axios adapter with no business rules. `responses` maps an operationId to a body, a failure, or
  * a function of `{url, params, body, headers}` that returns either. Any other operation is a 404.
@@ -73,7 +78,7 @@ export function createFakeApi(responses = {}) {
   }
 
   async function handleRequest(config) {
-    const result = await resolveResult(config).catch((error) => {
+    const result = await Promise.race([resolveResult(config), waitForAbort(config)]).catch((error) => {
       violations.push(error.message);
       return failWith(500, 'unknown');
     });

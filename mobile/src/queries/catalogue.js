@@ -5,6 +5,6 @@ export function useCatalogueQuery() {
   return useApiQuery({
     queryKey: catalogueKeys.all,
     fetchData: fetchCatalogue,
-    dependsOn: ['price-items', 'settings'],
+    dependsOn: ['price-items', 'operator-settings'],
   });
 }

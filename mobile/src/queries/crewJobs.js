@@ -2,14 +2,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
+import { useOperations } from './operations';
+import { useVisitQuery, useVisitsQuery } from './visits';
 import { useApi, useWriteQueue } from '../context/DataContext';
 import { useDependencies } from '../context/DependenciesContext';
 import { applyOperations } from '../offline/visitProgress';
 import { getFilePath } from '../services/files';
 import { visitKeys } from '../services/visits';
 import { DAY_MS } from '../utils/dates';
-import { useOperations } from './operations';
-import { useVisitQuery, useVisitsQuery } from './visits';
 
 const ACTIVE_JOB_FILTERS = { status: ['scheduled', 'en_route', 'on_site', 'paused'], limit: 100 };
 const PAST_JOB_FILTERS = {

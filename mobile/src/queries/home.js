@@ -1,9 +1,9 @@
-import { fetchHome, homeKeys } from '../services/home';
-import { REQUEST_FILTERS } from '../services/requests';
 import { useApiQuery } from './base';
 import { useCatalogueQuery } from './catalogue';
 import { usePropertiesQuery } from './properties';
 import { useRequestsQuery } from './requests';
+import { fetchHome, homeKeys } from '../services/home';
+import { REQUEST_FILTERS } from '../services/requests';
 
 export function useHomeQuery() {
   return useApiQuery({

@@ -1,5 +1,5 @@
-import { acceptQuote, declineQuote } from '../services/quotes';
 import { useApiMutation } from './base';
+import { acceptQuote, declineQuote } from '../services/quotes';
 
 export function useAcceptQuoteMutation() {
   return useApiMutation({ sendData: acceptQuote, resources: ['requests'] });

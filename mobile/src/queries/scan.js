@@ -1,7 +1,7 @@
+import { useApiMutation } from './base';
 import { useDependencies } from '../context/DependenciesContext';
 import { uploadFile } from '../services/files';
 import { scanRequest } from '../services/requests';
-import { useApiMutation } from './base';
 
 export const SCAN_TIMEOUT_MS = 10_000;
 

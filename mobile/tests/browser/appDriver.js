@@ -25,6 +25,7 @@ function createAppDriver(page, server) {
   }
 
   return {
+    waitUntilSettled,
     /** Opens the app afresh, signed in as a serverClient actor or as nobody, on a deep link path. */
     async openApp(actor, linkPath = '') {
       await page.goto(`${server.previewUrl}/metadata.json`);

@@ -23,7 +23,7 @@ function createServerClient(apiUrl) {
     return text ? JSON.parse(text) : null;
   }
 
-  /** A `{token, user}` session with `get`, `post`, `put`, `patch` and `uploadPhoto`. */
+  /** A `{token, user}` session with `get`, `post`, `put`, `patch`, `delete` and `uploadPhoto`. */
   function createActor(session) {
     const bindMethod = (method) => (path, body) => sendRequest(session.token, method, path, body);
     return {
@@ -32,6 +32,7 @@ function createServerClient(apiUrl) {
       post: bindMethod('POST'),
       put: bindMethod('PUT'),
       patch: bindMethod('PATCH'),
+      delete: bindMethod('DELETE'),
       async uploadPhoto(sampleName = 'before') {
         const form = new FormData();
         form.append('purpose', 'photo');
@@ -122,7 +123,7 @@ function createServerClient(apiUrl) {
     return job;
   }
 
-  return { apiUrl, anonymous, signIn, createOwner, createProperty, createJob, advanceClock };
+  return { apiUrl, anonymous, signIn, createOwner, createCrew, createProperty, createJob, advanceClock };
 }
 
 module.exports = { createServerClient, PASSWORD, PROPERTY_POSITION };

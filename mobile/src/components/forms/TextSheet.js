@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Input } from './Input';
+import { findRuleViolation } from './validation';
 import { useDraft } from '../../queries/drafts';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { useAction } from '../common/useAction';
-import { Input } from './Input';
-import { findRuleViolation } from './validation';
 
 /** The sheet's content. It holds the text itself, so that the cursor keeps up with the typing. */
 function TextForm({

@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { AbandonButton } from './jobRun/AbandonButton';
+import { hasNextSteps, NextSteps } from './jobRun/NextSteps';
+import { StageCard } from './jobRun/StageCard';
+import { WorkRecord } from './jobRun/WorkRecord';
 import { GettingInCard } from '../../components/cards/GettingInCard';
 import { PositionSharingBanner } from '../../components/cards/PositionSharing';
 import { getVisitTitle } from '../../components/cards/VisitCard';
@@ -18,10 +22,6 @@ import { useDependencies } from '../../context/DependenciesContext';
 import { useFormatters } from '../../context/LocaleContext';
 import { useJobQuery } from '../../queries/crewJobs';
 import { CATEGORY_APPEARANCES } from '../../styles/appearances';
-import { AbandonButton } from './jobRun/AbandonButton';
-import { hasNextSteps, NextSteps } from './jobRun/NextSteps';
-import { StageCard } from './jobRun/StageCard';
-import { WorkRecord } from './jobRun/WorkRecord';
 
 function CheckInFlagBanner({ checkIn }) {
   const { t } = useTranslation();

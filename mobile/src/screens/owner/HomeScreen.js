@@ -1,5 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { FirstPropertyPrompt } from './FirstPropertyPrompt';
+import { ActionCard } from './home/ActionCard';
+import { PropertyPager } from './home/PropertyPager';
+import { ServiceGrid } from './home/ServiceGrid';
+import { QueuedRequestCard } from './QueuedRequestCard';
 import { VisitCard } from '../../components/cards/VisitCard';
 import { NotificationBell } from '../../components/chat/NotificationBell';
 import { Button } from '../../components/common/Button';
@@ -14,11 +19,6 @@ import { useOperations } from '../../queries/operations';
 import { CREATE_REQUEST } from '../../services/requests';
 import { getBusinessDate } from '../../utils/dates';
 import { getFirstName } from '../../utils/formatters';
-import { FirstPropertyPrompt } from './FirstPropertyPrompt';
-import { ActionCard } from './home/ActionCard';
-import { PropertyPager } from './home/PropertyPager';
-import { ServiceGrid } from './home/ServiceGrid';
-import { QueuedRequestCard } from './QueuedRequestCard';
 
 const SHORTCUTS = [
   { routeName: 'PropertyForm', icon: 'add-circle', textKey: 'addProperty' },

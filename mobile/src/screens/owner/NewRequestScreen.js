@@ -2,6 +2,12 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FirstPropertyPrompt } from './FirstPropertyPrompt';
+import { DetailsStep } from './newRequest/DetailsStep';
+import { findProblemErrors, ProblemStep } from './newRequest/ProblemStep';
+import { PropertyStep } from './newRequest/PropertyStep';
+import { ReviewStep } from './newRequest/ReviewStep';
+import { useRequestDraft } from './newRequest/useRequestDraft';
 import { AppText } from '../../components/common/AppText';
 import { Button, IconButton } from '../../components/common/Button';
 import { Row } from '../../components/common/Layout';
@@ -11,12 +17,6 @@ import { useAction } from '../../components/common/useAction';
 import { useFormatters } from '../../context/LocaleContext';
 import { useCatalogueQuery } from '../../queries/catalogue';
 import { usePropertiesQuery } from '../../queries/properties';
-import { FirstPropertyPrompt } from './FirstPropertyPrompt';
-import { DetailsStep } from './newRequest/DetailsStep';
-import { findProblemErrors, ProblemStep } from './newRequest/ProblemStep';
-import { PropertyStep } from './newRequest/PropertyStep';
-import { ReviewStep } from './newRequest/ReviewStep';
-import { useRequestDraft } from './newRequest/useRequestDraft';
 
 const STEPS = {
   property: PropertyStep,

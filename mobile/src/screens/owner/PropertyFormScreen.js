@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { ApplianceList } from './propertyForm/ApplianceList';
+import { LocationFields } from './propertyForm/LocationFields';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
@@ -16,8 +18,6 @@ import {
 } from '../../queries/properties';
 import { getEnumValues } from '../../services/apiRules';
 import { formatCoordinates, parseCoordinates } from '../../utils/coordinates';
-import { ApplianceList } from './propertyForm/ApplianceList';
-import { LocationFields } from './propertyForm/LocationFields';
 
 const SYSTEMS = [
   'pool',

@@ -2,13 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmergencyNotice } from './EmergencyNotice';
 import { OperationCard } from '../../components/cards/OperationCard';
 import { PhotoGrid } from '../../components/common/Photo';
 import { Screen } from '../../components/common/Screen';
 import { Headline } from '../../components/common/Section';
 import { useIsOnline, useWriteQueue } from '../../context/DataContext';
 import { useOperations } from '../../queries/operations';
-import { EmergencyNotice } from './EmergencyNotice';
 
 /** Stands in for Request Detail until the queue has sent the request. */
 export function QueuedRequestScreen({ navigation, route }) {

@@ -1,6 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmergencyNotice } from './EmergencyNotice';
+import { ApprovalActions, EMPTY_REVIEW } from './job/Approval';
+import { describeRequest } from './job/headlines';
+import { NewQuoteAction, QuoteActions } from './job/QuoteActions';
+import { StatusTimeline } from './job/StatusTimeline';
+import { VisitProgress } from './job/VisitProgress';
 import { ProfessionalCard } from '../../components/cards/ProfessionalCard';
 import { QuoteCard } from '../../components/cards/QuoteCard';
 import { VisitEvidence } from '../../components/cards/VisitEvidence';
@@ -18,12 +24,6 @@ import { useAction } from '../../components/common/useAction';
 import { useFormatters } from '../../context/LocaleContext';
 import { useCancelRequestMutation, useRequestQuery } from '../../queries/requests';
 import { CATEGORY_APPEARANCES } from '../../styles/appearances';
-import { EmergencyNotice } from './EmergencyNotice';
-import { ApprovalActions, EMPTY_REVIEW } from './job/Approval';
-import { describeRequest } from './job/headlines';
-import { NewQuoteAction, QuoteActions } from './job/QuoteActions';
-import { StatusTimeline } from './job/StatusTimeline';
-import { VisitProgress } from './job/VisitProgress';
 
 const STEP_NAMES = ['sent', 'quote', 'booked', 'work', 'done'];
 const STEP_INDEXES = {

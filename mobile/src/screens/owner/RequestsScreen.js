@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QueuedRequestCard } from './QueuedRequestCard';
 import { RequestCard } from '../../components/cards/RequestCard';
 import { IconButton } from '../../components/common/Button';
 import { SegmentedControl } from '../../components/common/Chips';
@@ -9,7 +10,6 @@ import { EmptyState } from '../../components/common/States';
 import { useOperations } from '../../queries/operations';
 import { useRequestsQuery } from '../../queries/requests';
 import { CREATE_REQUEST, REQUEST_FILTERS } from '../../services/requests';
-import { QueuedRequestCard } from './QueuedRequestCard';
 
 export function RequestsScreen({ navigation }) {
   const { t } = useTranslation();

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApprovalActions, EMPTY_REVIEW } from './job/Approval';
+import { describeVisit } from './job/headlines';
+import { VisitProgress } from './job/VisitProgress';
 import { getVisitTitle } from '../../components/cards/VisitCard';
 import { ChatButton } from '../../components/chat/ChatButton';
 import { CardRow } from '../../components/common/ListRow';
@@ -9,9 +12,6 @@ import { Headline } from '../../components/common/Section';
 import { useFormatters } from '../../context/LocaleContext';
 import { useVisitQuery } from '../../queries/visits';
 import { CATEGORY_APPEARANCES } from '../../styles/appearances';
-import { ApprovalActions, EMPTY_REVIEW } from './job/Approval';
-import { describeVisit } from './job/headlines';
-import { VisitProgress } from './job/VisitProgress';
 
 export function VisitDetailScreen({ navigation, route }) {
   const { t } = useTranslation();

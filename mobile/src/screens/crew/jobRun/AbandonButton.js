@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePhasePhoto } from './usePhasePhoto';
 import { Button } from '../../../components/common/Button';
 import { TextSheet } from '../../../components/forms/TextSheet';
 import { useWriteQueue } from '../../../context/DataContext';
 import { getInputRules } from '../../../services/apiRules';
 import { buildAbandonmentOperation } from '../../../services/visitWork';
-import { usePhasePhoto } from './usePhasePhoto';
 
 export function AbandonButton({ visit }) {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { usePhasePhoto } from './usePhasePhoto';
 import { useSharingConsent } from '../../../components/cards/PositionSharing';
 import { Button } from '../../../components/common/Button';
 import { useAction } from '../../../components/common/useAction';
@@ -11,7 +12,6 @@ import {
   buildDepartureOperation,
   buildEventOperation,
 } from '../../../services/visitWork';
-import { usePhasePhoto } from './usePhasePhoto';
 
 // The first step of a stage is its primary action.
 const STEPS_BY_STAGE = {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ReviewCard } from './Approval';
 import { ProfessionalCard } from '../../../components/cards/ProfessionalCard';
 import { TrackingCard } from '../../../components/cards/TrackingCard';
 import { VisitEvidence } from '../../../components/cards/VisitEvidence';
@@ -8,7 +9,6 @@ import { StatusChip } from '../../../components/common/Badge';
 import { CardRow } from '../../../components/common/ListRow';
 import { useFormatters } from '../../../context/LocaleContext';
 import { joinParts } from '../../../utils/formatters';
-import { ReviewCard } from './Approval';
 
 function InvoiceRow({ invoice }) {
   const { t } = useTranslation();

@@ -1,0 +1,51 @@
+const { test } = require('../browser/fixtures');
+
+test('jobs', async ({ app, server }) => {
+  await app.openApp(await server.signIn('mateo'));
+  await app.expectText('To do');
+  await app.captureScreen('crew-jobs');
+  await app.openApp(await server.createCrew());
+  await app.expectText('No jobs booked');
+  await app.captureScreen('crew-jobs-empty');
+});
+
+test('a job from start to finish', async ({ app, server, context }) => {
+  const description = 'The pool pump hums and the water has turned green';
+  const { crew, visit } = await server.createJob('scheduled', { description });
+  await app.openApp(crew, `visits/${visit.id}`);
+  await app.expectText('Ready when you are');
+  await app.captureScreen('job-1-scheduled');
+  await app.pressControl('On my way');
+  await app.pressControl(/CONSENT/);
+  await app.expectText('On your way');
+  await app.captureScreen('job-2-en-route');
+  await app.setFake('location', { isPermitted: false });
+  await app.pressControl('Check in');
+  await app.captureScreen('permission-location');
+  await app.pressControl('Open settings');
+  await app.setFake('location', { isPermitted: true, position: { lat: 36.5993, lng: -4.6373 } });
+  await app.pressControl('Check in');
+  await app.expectText('Not at property');
+  await app.captureScreen('job-3-flagged');
+  await app.setFake('location', { position: { lat: 36.59586, lng: -4.6373 } });
+  await app.pressControl('Check in again');
+  await app.expectText('18 m away');
+  await context.setOffline(true);
+  await app.pressControl('Start with a photo');
+  await app.pressControl('Take the photo');
+  await app.captureScreen('job-4-working-offline');
+  await app.pressControl('I cannot do this job');
+  await app.captureScreen('job-abandon');
+  await app.pressControl('Close');
+  await app.setFake('camera', { sampleName: 'after' });
+  await app.pressControl('Finish with a photo');
+  await app.pressControl('Take the photo');
+  await app.pressControl('waiting to send');
+  await app.captureScreen('outbox-waiting');
+  await context.setOffline(false);
+  await app.expectText('Everything is sent');
+  await app.captureScreen('outbox-empty');
+  await app.pressControl('Back');
+  await app.scrollDown(-3000);
+  await app.captureScreen('job-5-finished');
+});
