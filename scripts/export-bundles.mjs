@@ -14,12 +14,20 @@ execSync('npx expo export --platform ios --platform android --source-maps', {
 
 for (const platform of ['ios', 'android']) {
   const directory = `mobile/dist/_expo/static/js/${platform}`;
-  const bundlePath = path.join(directory, readdirSync(directory).find((name) => name.endsWith('.hbc')));
+  const bundlePath = path.join(
+    directory,
+    readdirSync(directory).find((name) => name.endsWith('.hbc')),
+  );
   const { size } = statSync(bundlePath);
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  if (!sources.includes('/mobile/App.js')) throw new Error(`${bundlePath}.map lacks /mobile/App.js`);
+  if (!sources.includes('/mobile/App.js'))
+    throw new Error(`${bundlePath}.map lacks /mobile/App.js`);
   const devSources = sources.filter((source) => DEV_SOURCE_PATTERN.test(source));
-  if (devSources.length > 0) throw new Error(`platform=${platform} bundles ${devSources.join(', ')}`);
-  if (size > MAX_BUNDLE_BYTES) throw new Error(`platform=${platform} has size=${size}, over ${MAX_BUNDLE_BYTES}`);
-  console.log(`${platform}: ${(size / 1e6).toFixed(1)} MB of Hermes bytecode, with nothing from dev/`);
+  if (devSources.length > 0)
+    throw new Error(`platform=${platform} bundles ${devSources.join(', ')}`);
+  if (size > MAX_BUNDLE_BYTES)
+    throw new Error(`platform=${platform} has size=${size}, over ${MAX_BUNDLE_BYTES}`);
+  console.log(
+    `${platform}: ${(size / 1e6).toFixed(1)} MB of Hermes bytecode, with nothing from dev/`,
+  );
 }

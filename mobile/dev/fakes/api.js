@@ -78,10 +78,12 @@ export function createFakeApi(responses = {}) {
   }
 
   async function handleRequest(config) {
-    const result = await Promise.race([resolveResult(config), waitForAbort(config)]).catch((error) => {
-      violations.push(error.message);
-      return failWith(500, 'unknown');
-    });
+    const result = await Promise.race([resolveResult(config), waitForAbort(config)]).catch(
+      (error) => {
+        violations.push(error.message);
+        return failWith(500, 'unknown');
+      },
+    );
     if (result instanceof FakeFailure) {
       throw new AxiosError('fake failure', result.axiosCode, config, {}, result.response);
     }

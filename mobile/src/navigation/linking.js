@@ -5,9 +5,17 @@ const PATHS_BY_ROLE = {
     RequestDetail: 'requests/:requestId',
     VisitDetail: 'visits/:visitId',
     Vault: 'properties/:propertyId',
+    PropertyAccess: 'properties/:propertyId/access',
+    Plans: 'plans',
+    PlanDetail: 'plans/:planId',
+    KeyHoldings: 'key-holdings',
   },
   crew: { JobRun: 'visits/:visitId' },
-  support: { StaffRequest: 'requests/:requestId', StaffVisit: 'visits/:visitId' },
+  support: {
+    StaffRequest: 'requests/:requestId',
+    StaffVisit: 'visits/:visitId',
+    StaffKeyHolding: 'key-holdings/:keyHoldingId',
+  },
 };
 
 /** A link such as jacaranda://requests/ID opens that record above the role's tabs. */

@@ -11,13 +11,8 @@ it('resets a password with the emailed code', async () => {
   await pressControl('Forgot your password?');
   await pressControl('Send the code');
   await screen.findByText('Check your email');
-  await server.advanceClock();
-  const emails = await server.anonymous.get('/dev/emails');
-  const { body } = emails.findLast(
-    ({ recipient, subject }) => recipient === user.email && /reset/.test(subject),
-  );
 
-  await fillField('Six-digit code', body.match(/\d{6}/)[0]);
+  await fillField('Six-digit code', await server.readEmailedCode(user.email, /reset/));
   await fillField('New password', 'another password');
   await pressControl('Save and sign in');
 

@@ -12,7 +12,7 @@ async function openJob({ description }) {
 
 async function checkIn() {
   await pressControl('Check in');
-  await pressControl(/CONSENT/);
+  await pressControl('Share during jobs');
 }
 
 async function recordStep(label) {
@@ -23,14 +23,21 @@ async function recordStep(label) {
 it('acceptance check 7: a check-in 400 m away shows "Not at property" and is flagged', async () => {
   const job = await server.createJob('scheduled', { crew: await server.createCrew() });
   const fakes = await renderApp(job.crew);
-  fakes.location.position = { ...PROPERTY_POSITION, lat: PROPERTY_POSITION.lat + DEGREES_PER_400_METERS, accuracyM: 8 };
+  fakes.location.position = {
+    ...PROPERTY_POSITION,
+    lat: PROPERTY_POSITION.lat + DEGREES_PER_400_METERS,
+    accuracyM: 8,
+  };
   await openJob(job);
 
   await checkIn();
 
   expect(await screen.findByText('Not at property')).toBeOnTheScreen();
   await waitFor(async () =>
-    expect((await job.agent.get(`/visits/${job.visit.id}`)).checkIn).toMatchObject({ flagged: true, distanceM: 400 }),
+    expect((await job.agent.get(`/visits/${job.visit.id}`)).checkIn).toMatchObject({
+      flagged: true,
+      distanceM: 400,
+    }),
   );
 });
 
@@ -54,7 +61,8 @@ it('sends a whole visit that was made offline, after a restart', async () => {
   await openJob(job);
   await checkIn();
   await screen.findByText(/18 m away/);
-  for (const label of ['Start with a photo', 'Pause', 'Resume', 'Finish with a photo']) await recordStep(label);
+  for (const label of ['Start with a photo', 'Pause', 'Resume', 'Finish with a photo'])
+    await recordStep(label);
   await pressControl(/Note for the owner/);
   await fillField('Note', 'Replaced the seal');
   await pressControl('Save');
@@ -81,7 +89,9 @@ it("prefetches the request's photos of a coming job", async () => {
 
   const fakes = await renderApp(job.crew);
 
-  await waitFor(() => expect(fakes.imageCache.prefetchedUris).toContain(`${server.apiUrl}/files/${fileKey}`));
+  await waitFor(() =>
+    expect(fakes.imageCache.prefetchedUris).toContain(`${server.apiUrl}/files/${fileKey}`),
+  );
 });
 
 afterEach(() => jest.restoreAllMocks());

@@ -84,7 +84,9 @@ it('acceptance check 6: accepting a quote after its expiry is rejected', async (
   fakes.network.setConnected(true);
   fireEvent.press(acceptButton);
 
-  expect(await screen.findByText('This quote has expired. Ask us for a new one.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This quote has expired. Ask us for a new one.'),
+  ).toBeOnTheScreen();
 });
 
 it('acceptance check 9: approval adds the entry to the vault', async () => {
@@ -116,7 +118,9 @@ it('acceptance check 12: a request made offline waits, and is sent on reconnecti
 
 it('shows the cached Home with its age after a cold start with no network', async () => {
   const { owner, fakes } = await launchWithProperty();
-  await waitFor(async () => expect(await fakes.storage.getItem(`readCache:${owner.user.id}`)).toContain('"home"'));
+  await waitFor(async () =>
+    expect(await fakes.storage.getItem(`readCache:${owner.user.id}`)).toContain('"home"'),
+  );
   fakes.network.setConnected(false);
 
   await restartApp(fakes);
@@ -131,5 +135,7 @@ it('leads to sign-in when the token has been revoked', async () => {
 
   await renderApp(owner);
 
-  expect(await screen.findByText('You have been signed out. Please sign in again.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('You have been signed out. Please sign in again.'),
+  ).toBeOnTheScreen();
 });

@@ -12,7 +12,10 @@ const SUGGESTION = { category: 'pool', urgency: 'high', confidence: 0.9 };
 const UPLOAD = buildRecord('FileResponse');
 
 function renderWizard(responses, params) {
-  const catalogue = { items: [{ category: 'pool', fromCents: 6500 }, { category: 'other' }, { category: 'garden' }], operatorPhone: '+34 951 000 000' };
+  const catalogue = {
+    items: [{ category: 'pool', fromCents: 6500 }, { category: 'other' }, { category: 'garden' }],
+    operatorPhone: '+34 951 000 000',
+  };
   return renderScreen(NewRequestScreen, {
     params,
     responses: {
@@ -84,7 +87,9 @@ describe('New Request', () => {
 
   it("keeps the owner's category when the scan answers late", async () => {
     let answerScan;
-    const { api } = await renderWizard({ scan_request: () => new Promise((resolve) => (answerScan = resolve)) });
+    const { api } = await renderWizard({
+      scan_request: () => new Promise((resolve) => (answerScan = resolve)),
+    });
     await openDetails();
     await pressControl('Garden', 'radio');
     await waitFor(() => expect(api.listCalls('scan_request')).toHaveLength(1));
@@ -109,7 +114,9 @@ describe('New Request', () => {
 
   it('offers to retake a photo that the scan found too dark', async () => {
     const unusablePhotos = [{ fileKey: UPLOAD.fileKey, problem: 'dark' }];
-    await renderWizard({ scan_request: buildRecord('ScanResponse', { ...SUGGESTION, unusablePhotos }) });
+    await renderWizard({
+      scan_request: buildRecord('ScanResponse', { ...SUGGESTION, unusablePhotos }),
+    });
     await openDetails();
 
     await pressControl('Retake');
@@ -136,7 +143,9 @@ describe('New Request', () => {
     await pressControl('Send request');
 
     const preferredProId = api.responses.list_professionals.items[0].id;
-    await waitFor(() => expect(api.listCalls('create_request')).toMatchObject([{ body: { preferredProId } }]));
+    await waitFor(() =>
+      expect(api.listCalls('create_request')).toMatchObject([{ body: { preferredProId } }]),
+    );
   });
 
   it('keeps the text and the photo after a force-close', async () => {
@@ -176,7 +185,9 @@ describe('Waiting to send', () => {
   it("gives the reason for a refusal in the user's words", async () => {
     await renderRefusedRequest();
 
-    expect(await screen.findByText('It has been removed, or you no longer have access to it.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('It has been removed, or you no longer have access to it.'),
+    ).toBeOnTheScreen();
   });
 
   it('sends a refused request on Retry', async () => {
@@ -198,7 +209,8 @@ describe('Waiting to send', () => {
 
     await sendRequest();
 
-    const listKeys = () => phone.api.listCalls('create_request').map(({ headers }) => headers['Idempotency-Key']);
+    const listKeys = () =>
+      phone.api.listCalls('create_request').map(({ headers }) => headers['Idempotency-Key']);
     await waitFor(() => expect(new Set(listKeys()).size).toBe(2));
   });
 });

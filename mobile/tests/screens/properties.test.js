@@ -49,7 +49,11 @@ describe('Property form', () => {
 
     await pressControl('Save property');
 
-    await waitFor(() => expect(api.listCalls('create_property')).toMatchObject([{ body: { lat: 36.5957, lng: -4.6373 } }]));
+    await waitFor(() =>
+      expect(api.listCalls('create_property')).toMatchObject([
+        { body: { lat: 36.5957, lng: -4.6373 } },
+      ]),
+    );
   });
 
   it('says why a short map link cannot be used', async () => {
@@ -62,7 +66,9 @@ describe('Property form', () => {
   });
 
   it('gives the reason for a position outside the service area', async () => {
-    await renderFilledForm({ create_property: failWith(422, 'outside_service_area', { lat: 'outside_service_area' }) });
+    await renderFilledForm({
+      create_property: failWith(422, 'outside_service_area', { lat: 'outside_service_area' }),
+    });
 
     await pressControl('Save property');
 
@@ -71,7 +77,10 @@ describe('Property form', () => {
 
   it('says why a property with an open request cannot be deleted', async () => {
     const property = buildRecord('PropertyResponse');
-    const responses = { get_property: property, delete_property: failWith(409, 'property_has_open_request') };
+    const responses = {
+      get_property: property,
+      delete_property: failWith(409, 'property_has_open_request'),
+    };
     await renderScreen(PropertyFormScreen, { params: { propertyId: property.id }, responses });
     await pressControl('Delete this property');
 

@@ -16,7 +16,7 @@ test('a job from start to finish', async ({ app, server, context }) => {
   await app.expectText('Ready when you are');
   await app.captureScreen('job-1-scheduled');
   await app.pressControl('On my way');
-  await app.pressControl(/CONSENT/);
+  await app.pressControl('Share during jobs');
   await app.expectText('On your way');
   await app.captureScreen('job-2-en-route');
   await app.setFake('location', { isPermitted: false });

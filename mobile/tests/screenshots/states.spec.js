@@ -1,7 +1,11 @@
 const { test } = require('../browser/fixtures');
 
 // Every screen gets these states from the same components. These are each role's first screen.
-const FIRST_SCREENS = { home: ['karin', '/home'], jobs: ['mateo', '/visits'], queue: ['ines', '/staff-queue'] };
+const FIRST_SCREENS = {
+  home: ['karin', '/home'],
+  jobs: ['mateo', '/visits'],
+  queue: ['ines', '/staff-queue'],
+};
 
 for (const [screenName, [firstName, apiPath]] of Object.entries(FIRST_SCREENS)) {
   test(`the states of ${screenName}`, async ({ app, server, page, context }) => {

@@ -13,8 +13,17 @@ const FAILURES = {
 };
 
 export function buildOperation(name, { recordKey = 'record', photoCount = 0 } = {}) {
-  const attachments = Array.from({ length: photoCount }, (_, index) => ({ uri: `${name}/${index}`, name: 'photo.jpg', mime: 'image/jpeg', purpose: 'photo' }));
-  const body = { name, recordKey, photoKeys: attachments.map((_, index) => referToAttachment(index)) };
+  const attachments = Array.from({ length: photoCount }, (_, index) => ({
+    uri: `${name}/${index}`,
+    name: 'photo.jpg',
+    mime: 'image/jpeg',
+    purpose: 'photo',
+  }));
+  const body = {
+    name,
+    recordKey,
+    photoKeys: attachments.map((_, index) => referToAttachment(index)),
+  };
   return { kind: 'test', recordKey, path: '/records', body, attachments, resources: [] };
 }
 
@@ -34,7 +43,8 @@ export function createSimulation({ callFaults = [], kills = [] } = {}) {
   function handleCall(path, body, { idempotencyKey }) {
     const fault = callFaults.shift();
     if (fault in FAILURES) throw new ApiError(FAILURES[fault]);
-    const [records, record] = path === '/files' ? [uploadsByKey, { fileKey: body.get('file') }] : [writesByKey, body];
+    const [records, record] =
+      path === '/files' ? [uploadsByKey, { fileKey: body.get('file') }] : [writesByKey, body];
     if (!records.has(idempotencyKey)) records.set(idempotencyKey, record);
     if (fault === 'lostResponse') throw new ApiError({ code: 'timeout' });
     return records.get(idempotencyKey);
@@ -56,7 +66,9 @@ export function createSimulation({ callFaults = [], kills = [] } = {}) {
       return async (...effectArguments) => {
         const kill = appProcess.isKilled ? null : kills.shift();
         if (kill === 'before') appProcess.killProcess();
-        const outcome = appProcess.isKilled ? null : (async () => performEffect(...effectArguments))();
+        const outcome = appProcess.isKilled
+          ? null
+          : (async () => performEffect(...effectArguments))();
         await outcome?.catch(() => {});
         if (kill === 'after') appProcess.killProcess();
         return appProcess.isKilled ? new Promise(() => {}) : outcome;
@@ -64,13 +76,32 @@ export function createSimulation({ callFaults = [], kills = [] } = {}) {
     }
     const dependencies = {
       createId: randomUUID,
-      storage: { ...storage, setItem: guardEffect(storage.setItem.bind(storage)), removeItem: guardEffect(storage.removeItem) },
-      fileSystem: { ...fileSystem, storeFile: guardEffect(fileSystem.storeFile.bind(fileSystem)), createFormPart: async ({ uri }) => uri },
+      storage: {
+        ...storage,
+        setItem: guardEffect(storage.setItem.bind(storage)),
+        removeItem: guardEffect(storage.removeItem),
+      },
+      fileSystem: {
+        ...fileSystem,
+        storeFile: guardEffect(fileSystem.storeFile.bind(fileSystem)),
+        createFormPart: async ({ uri }) => uri,
+      },
     };
-    appProcess.queue = createWriteQueue({ dependencies, userId, api: { post: guardEffect(handleCall) } });
+    appProcess.queue = createWriteQueue({
+      dependencies,
+      userId,
+      api: { post: guardEffect(handleCall) },
+    });
     appProcess.started = appProcess.queue.startSending();
     return appProcess;
   }
 
-  return { storage, fileSystem, callFaults, launchProcess, uploadsByKey, listWrites: () => [...writesByKey.values()] };
+  return {
+    storage,
+    fileSystem,
+    callFaults,
+    launchProcess,
+    uploadsByKey,
+    listWrites: () => [...writesByKey.values()],
+  };
 }

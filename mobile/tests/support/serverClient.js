@@ -56,6 +56,32 @@ function createServerClient(apiUrl) {
     return createActor(await anonymous.post('/auth/signup', form));
   }
 
+  /** A vetted crew member with no jobs. */
+  async function createCrew(name = 'Lucas Vega') {
+    const email = `${randomUUID()}@example.com`;
+    const invitation = {
+      role: 'crew',
+      name,
+      email,
+      locale: 'en',
+      categories: ['pool'],
+      vetted: true,
+    };
+    await (await signIn('ines')).post('/team', invitation);
+    const form = { email, code: await readEmailedCode(email, /invited/), password: PASSWORD };
+    return createActor(await anonymous.post('/auth/invitation/accept', form));
+  }
+
+  /** Waits for an email, which the server sends after its response. */
+  async function readEmailedCode(address, subjectPattern) {
+    const isMatch = ({ recipient, subject }) =>
+      recipient === address && subjectPattern.test(subject);
+    for (;;) {
+      const email = (await anonymous.get('/dev/emails')).findLast(isMatch);
+      if (email) return email.body.match(/\d{6}/)[0];
+    }
+  }
+
   function createProperty(owner, overrides) {
     const form = { name: 'Casa Almendra', address: 'Calle Larga 3, Mijas', type: 'villa' };
     return owner.post('/properties', { ...form, ...PROPERTY_POSITION, ...overrides });
@@ -123,7 +149,17 @@ function createServerClient(apiUrl) {
     return job;
   }
 
-  return { apiUrl, anonymous, signIn, createOwner, createCrew, createProperty, createJob, advanceClock };
+  return {
+    apiUrl,
+    anonymous,
+    signIn,
+    createOwner,
+    createCrew,
+    readEmailedCode,
+    createProperty,
+    createJob,
+    advanceClock,
+  };
 }
 
 module.exports = { createServerClient, PASSWORD, PROPERTY_POSITION };

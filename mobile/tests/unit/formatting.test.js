@@ -13,7 +13,9 @@ describe('dates', () => {
   it('shows a late visit on its Spanish day to a phone in London', () => {
     jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-60);
 
-    expect(getFormatters('en').formatDateTime('2027-08-01T22:30:00Z', 'full')).toMatch(/^Monday,? 2 August, 00:30 Spanish time$/);
+    expect(getFormatters('en').formatDateTime('2027-08-01T22:30:00Z', 'full')).toMatch(
+      /^Monday,? 2 August, 00:30 Spanish time$/,
+    );
   });
 
   it('does not name the zone to a phone on Spanish time', () => {
@@ -64,10 +66,16 @@ describe('parseCoordinates', () => {
     'https://maps.apple.com/?ll=36.5957,-4.6373&q=Villa',
     'https://www.openstreetmap.org/#map=17/36.5957/-4.6373',
   ])('reads %s', (text) => {
-    expect(parseCoordinates(text)).toEqual({ lat: expect.closeTo(36.5957, 4), lng: expect.closeTo(-4.6373, 4) });
+    expect(parseCoordinates(text)).toEqual({
+      lat: expect.closeTo(36.5957, 4),
+      lng: expect.closeTo(-4.6373, 4),
+    });
   });
 
-  it.each(['', 'Mijas', '36.5957', '136.5, -4.6', 'https://maps.app.goo.gl/abc123'])('finds none in "%s"', (text) => {
-    expect(parseCoordinates(text)).toBeNull();
-  });
+  it.each(['', 'Mijas', '36.5957', '136.5, -4.6', 'https://maps.app.goo.gl/abc123'])(
+    'finds none in "%s"',
+    (text) => {
+      expect(parseCoordinates(text)).toBeNull();
+    },
+  );
 });

@@ -63,7 +63,10 @@ describe('connectivity', () => {
   it('probes an unreachable server until it answers, although the network is connected', async () => {
     jest.useFakeTimers();
     const connectivity = createConnectivity(createFakeNetwork());
-    const probeServer = jest.fn().mockRejectedValueOnce(new Error('unreachable')).mockImplementation(async () => connectivity.setState(true));
+    const probeServer = jest
+      .fn()
+      .mockRejectedValueOnce(new Error('unreachable'))
+      .mockImplementation(async () => connectivity.setState(true));
     connectivity.startMonitoring(probeServer);
 
     connectivity.setState(false);

@@ -40,8 +40,11 @@ describe('texts', () => {
   });
 
   it("translates the server's error codes", () => {
-    const pattern = /(?:Conflict|InvalidInput|TooLarge|Unavailable|Unauthenticated|Forbidden|RateLimit)Error\(\s*"(\w+)"/g;
-    const codes = listMatches('backend/jacaranda', '.py', pattern).filter((code) => !DEVELOPER_ERROR_CODES.includes(code));
+    const pattern =
+      /(?:Conflict|InvalidInput|TooLarge|Unavailable|Unauthenticated|Forbidden|RateLimit)Error\(\s*"(\w+)"/g;
+    const codes = listMatches('backend/jacaranda', '.py', pattern).filter(
+      (code) => !DEVELOPER_ERROR_CODES.includes(code),
+    );
 
     expect(codes.filter((code) => isMissing(`errors.${code}`))).toEqual([]);
   });
@@ -69,7 +72,9 @@ describe.each(Object.entries(PALETTES))('the %s palette', (_, palette) => {
   ];
 
   it.each(pairs)('has a contrast of 4.5 for %s on %s', (foreground, background) => {
-    const luminances = [foreground, background].map((name) => calculateLuminance(palette[name]) + 0.05);
+    const luminances = [foreground, background].map(
+      (name) => calculateLuminance(palette[name]) + 0.05,
+    );
 
     expect(Math.max(...luminances) / Math.min(...luminances)).toBeGreaterThanOrEqual(4.5);
   });

@@ -44,7 +44,11 @@ describe('write queue', () => {
 
   it('holds up only the later operations of a refused one’s record', async () => {
     const simulation = createSimulation({ callFaults: ['refusal'] });
-    const operations = [buildOperation('a'), buildOperation('b'), buildOperation('c', { recordKey: 'other' })];
+    const operations = [
+      buildOperation('a'),
+      buildOperation('b'),
+      buildOperation('c', { recordKey: 'other' }),
+    ];
     const { queue } = await launchPaused(simulation, operations);
 
     await queue.startSending();
@@ -63,7 +67,10 @@ describe('write queue', () => {
 
   it('sends an edited operation in the position of the one that it replaces', async () => {
     const simulation = createSimulation({ callFaults: ['refusal'] });
-    const { queue, ids } = await launchPaused(simulation, [buildOperation('a'), buildOperation('b')]);
+    const { queue, ids } = await launchPaused(simulation, [
+      buildOperation('a'),
+      buildOperation('b'),
+    ]);
     await queue.startSending();
 
     await queue.enqueueOperation(buildOperation('edited'), { replacedId: ids[0] });
@@ -83,7 +90,10 @@ describe('write queue', () => {
 
   it('sends three operations once and in order after a 401, a new sign-in and a 500', async () => {
     const simulation = createSimulation({ callFaults: ['expiredToken', null, 'serverError'] });
-    const { queue } = await launchPaused(simulation, ['a', 'b', 'c'].map((name) => buildOperation(name)));
+    const { queue } = await launchPaused(
+      simulation,
+      ['a', 'b', 'c'].map((name) => buildOperation(name)),
+    );
     await queue.startSending();
 
     await simulation.launchProcess().started;
@@ -94,7 +104,9 @@ describe('write queue', () => {
 
   it('sends all four photos after the third was interrupted and the app restarted', async () => {
     const simulation = createSimulation({ callFaults: [null, null, 'lostRequest'] });
-    const { queue, killProcess } = await launchPaused(simulation, [buildOperation('a', { photoCount: 4 })]);
+    const { queue, killProcess } = await launchPaused(simulation, [
+      buildOperation('a', { photoCount: 4 }),
+    ]);
     await queue.startSending();
     killProcess();
 
@@ -128,7 +140,9 @@ describe('write queue', () => {
     const entry = {
       ...{ version: 1, id: 'id', userId: 'user', sequence: 0, status: 'pending', kind: 'test' },
       ...{ recordKey: 'record', path: '/records', body: { photoKey: { attachmentIndex: 0 } } },
-      attachments: [{ path: 'queue-user/id-0', name: 'photo.jpg', mime: 'image/jpeg', purpose: 'photo' }],
+      attachments: [
+        { path: 'queue-user/id-0', name: 'photo.jpg', mime: 'image/jpeg', purpose: 'photo' },
+      ],
     };
     await simulation.storage.setItem('operation:user:id', JSON.stringify(entry));
     await simulation.fileSystem.storeFile('content', 'queue-user/id-0');
@@ -141,9 +155,18 @@ describe('write queue', () => {
 
 describe('write queue under random faults', () => {
   const scheduleArbitrary = record({
-    inputs: array(record({ recordKey: constantFrom('x', 'y', 'z'), photoCount: integer({ min: 0, max: 3 }) }), { minLength: 1, maxLength: 8, size: 'max' }),
-    callFaults: array(constantFrom(null, null, 'lostRequest', 'lostResponse', 'serverError', 'expiredToken'), { maxLength: 30, size: 'max' }),
-    kills: array(constantFrom(...Array(8).fill(null), 'before', 'after'), { maxLength: 80, size: 'max' }),
+    inputs: array(
+      record({ recordKey: constantFrom('x', 'y', 'z'), photoCount: integer({ min: 0, max: 3 }) }),
+      { minLength: 1, maxLength: 8, size: 'max' },
+    ),
+    callFaults: array(
+      constantFrom(null, null, 'lostRequest', 'lostResponse', 'serverError', 'expiredToken'),
+      { maxLength: 30, size: 'max' },
+    ),
+    kills: array(constantFrom(...Array(8).fill(null), 'before', 'after'), {
+      maxLength: 80,
+      size: 'max',
+    }),
   });
 
   /** Returns the names of the operations whose enqueueing returned before a kill. */
@@ -151,7 +174,10 @@ describe('write queue under random faults', () => {
     const acknowledgedNames = [];
     let appProcess = simulation.launchProcess();
     for (const [name, input] of inputs.entries()) {
-      const id = await Promise.race([appProcess.queue.enqueueOperation(buildOperation(name, input)), appProcess.killed]);
+      const id = await Promise.race([
+        appProcess.queue.enqueueOperation(buildOperation(name, input)),
+        appProcess.killed,
+      ]);
       if (id) acknowledgedNames.push(name);
       if (appProcess.isKilled) appProcess = simulation.launchProcess();
     }
@@ -166,21 +192,30 @@ describe('write queue under random faults', () => {
   function checkSchedules(checkOutcome) {
     const property = asyncProperty(scheduleArbitrary, async ({ inputs, callFaults, kills }) => {
       const simulation = createSimulation({ callFaults: [...callFaults], kills: [...kills] });
-      checkOutcome({ simulation, inputs, acknowledgedNames: await runSchedule(simulation, inputs) });
+      checkOutcome({
+        simulation,
+        inputs,
+        acknowledgedNames: await runSchedule(simulation, inputs),
+      });
     });
     return assert(property, { seed: 2027, numRuns: 500 });
   }
 
   it('delivers every acknowledged operation exactly once', () =>
     checkSchedules(({ simulation, acknowledgedNames }) => {
-      const deliveredNames = listNames(simulation).filter((name) => acknowledgedNames.includes(name));
+      const deliveredNames = listNames(simulation).filter((name) =>
+        acknowledgedNames.includes(name),
+      );
       expect(deliveredNames.sort()).toEqual(acknowledgedNames);
     }));
 
   it('keeps the order within each record', () =>
     checkSchedules(({ simulation }) => {
       for (const key of ['x', 'y', 'z']) {
-        const names = simulation.listWrites().filter(({ recordKey }) => recordKey === key).map(({ name }) => name);
+        const names = simulation
+          .listWrites()
+          .filter(({ recordKey }) => recordKey === key)
+          .map(({ name }) => name);
         expect(names).toEqual([...names].sort());
       }
     }));
@@ -188,7 +223,9 @@ describe('write queue under random faults', () => {
   it('delivers every attachment with its operation', () =>
     checkSchedules(({ simulation, inputs }) => {
       for (const { name, photoKeys } of simulation.listWrites()) {
-        expect(photoKeys).toEqual(buildOperation(name, inputs[name]).attachments.map(({ uri }) => uri));
+        expect(photoKeys).toEqual(
+          buildOperation(name, inputs[name]).attachments.map(({ uri }) => uri),
+        );
       }
     }));
 

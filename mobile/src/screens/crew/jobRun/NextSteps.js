@@ -48,10 +48,16 @@ function StepButton({ visit, step, variant }) {
       const photo = await takePhasePhoto(EVENT_PHASES[step]);
       return buildEventOperation(visit, step, photo, new Date().toISOString());
     }
-    await askSharingConsent();
-    if (step === 'depart') return buildDepartureOperation(visit);
+    if (step === 'depart') {
+      await askSharingConsent();
+      return buildDepartureOperation(visit);
+    }
     const position = await getCurrentPosition();
-    return position && buildCheckInOperation(visit, position, new Date().toISOString());
+    if (!position) return null;
+    const operation = buildCheckInOperation(visit, position, new Date().toISOString());
+    // A crew that skipped "On my way" has not been asked yet.
+    if (visit.status === 'scheduled') await askSharingConsent();
+    return operation;
   }
 
   const action = useAction(
