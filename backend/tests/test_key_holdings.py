@@ -7,6 +7,7 @@ from jacaranda.models.invoices import Invoice
 from tests.support.builders import create_owner, create_property
 from tests.support.harness import read_body, read_error
 from tests.support.plans import create_active_key_holding, create_key_holding
+from tests.support.privacy import delete_account
 
 
 async def list_invoiced_years(harness):
@@ -114,3 +115,15 @@ async def test_support_finds_held_keys_by_their_tag(harness):
     page = read_body(await holding.agent.get("/key-holdings", params=params))
 
     assert [item["id"] for item in page["items"]] == [holding.record["id"]]
+
+
+async def test_deleted_owner_leaves_a_return_task_whose_contact_is_then_erased(harness):
+    holding = await create_active_key_holding(harness)
+    await create_key_holding(harness, holding.owner)
+
+    read_body(await delete_account(holding.owner))
+
+    [task] = read_body(await holding.agent.get("/key-holdings"))["items"]
+    assert task["owner"]["email"] == holding.owner.email
+    assert (task["propertyName"], task["allowedActions"]) == (None, ["confirm_return"])
+    assert read_body(await holding.agent.post(f"{holding.path}/confirm-return"))["owner"] is None
