@@ -89,12 +89,14 @@ async def _run_session(websocket: WebSocket, token: str) -> CloseCode:
             subscription.close(await _await_close_code(operation))
 
         async with asyncio.TaskGroup() as tasks:
-            # The receiver is never cancelled: it completes its current frame, then sees the close.
-            tasks.create_task(run_until_closed(_receive_frames(websocket, session)))
+            receiver = tasks.create_task(run_until_closed(_receive_frames(websocket, session)))
             sender = tasks.create_task(run_until_closed(_send_frames(websocket, session)))
             code: CloseCode = await subscription.close_code
             sender.cancel()
             await _close_socket(websocket, code)
+            # Lets the receiver complete the frame that it is handling.
+            await asyncio.wait([receiver], timeout=CLOSE_TIMEOUT_SECONDS)
+            receiver.cancel()
     return code
 
 

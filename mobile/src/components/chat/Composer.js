@@ -116,6 +116,7 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: 0,
     minHeight: SIZES.touchTarget,
     maxHeight: MAX_INPUT_HEIGHT,
+    fieldSizing: 'content',
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.gap,
     borderRadius: RADII.control,

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { useFormatters } from '../../context/LocaleContext';
-import { createThemedStyles } from '../../context/ThemeContext';
+import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { RADII, SIZES, SPACING } from '../../styles/tokens';
 import { joinParts } from '../../utils/formatters';
 import { AppText } from '../common/AppText';
@@ -23,8 +23,9 @@ const STATUS_APPEARANCES = {
   read: { icon: 'checkmark-done', color: 'brandForeground' },
 };
 
-function Attachment({ file, color }) {
+function Attachment({ file, color, isDownloading }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { formatBytes } = useFormatters();
   if (file.isImage) {
     const aspectRatio = Math.min(
@@ -35,7 +36,11 @@ function Attachment({ file, color }) {
   }
   return (
     <Row style={styles.padded}>
-      <IconTile icon="document-text" />
+      {isDownloading ? (
+        <ActivityIndicator color={colors[color]} style={styles.spinner} />
+      ) : (
+        <IconTile icon="document-text" />
+      )}
       <Column gap="none" style={styles.fileDetails}>
         <AppText variant="row" color={color} numberOfLines={3}>
           {file.name}
@@ -68,7 +73,7 @@ function DeliveryLine({ entry: { sentAt, deliveryStatus, operation } }) {
 }
 
 /** `entry` is a ChatEntry. A file or a queued message can be pressed. */
-export function MessageBubble({ entry, isLastOfGroup, onPress }) {
+export function MessageBubble({ entry, isLastOfGroup, isDownloading, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { author, text, file, deliveryStatus, operation } = entry;
@@ -77,7 +82,7 @@ export function MessageBubble({ entry, isLastOfGroup, onPress }) {
   const tailStyle = isOwn ? styles.ownTail : styles.receivedTail;
   const bubble = (
     <View style={[styles.bubble, isOwn ? styles.own : styles.received, isLastOfGroup && tailStyle]}>
-      {file && <Attachment file={file} color={color} />}
+      {file && <Attachment file={file} color={color} isDownloading={isDownloading} />}
       {Boolean(text) && (
         <AppText selectable={!operation} color={color} style={styles.padded}>
           {text}
@@ -118,6 +123,7 @@ const useStyles = createThemedStyles((colors) => ({
   receivedTail: { borderBottomLeftRadius: SPACING.xs },
   padded: { paddingHorizontal: SPACING.card, paddingVertical: SPACING.gap },
   photo: { width: PHOTO_WIDTH, borderRadius: 0 },
+  spinner: { width: SIZES.touchTarget, height: SIZES.touchTarget },
   fileDetails: { flexShrink: 1 },
   note: { paddingHorizontal: SPACING.xs },
 }));

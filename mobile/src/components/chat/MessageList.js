@@ -26,7 +26,7 @@ function buildChatTheme(colors) {
 }
 
 /** `entries` come from `buildChatEntries`. `olderPage` is a `useAction` result, while there is one. */
-export function MessageList({ entries, olderPage, onEntryPress }) {
+export function MessageList({ entries, olderPage, downloadingEntryId, onEntryPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { user } = useSession();
@@ -44,7 +44,12 @@ export function MessageList({ entries, olderPage, onEntryPress }) {
       messages={entries}
       theme={buildChatTheme(colors)}
       renderBubble={({ message, nextMessageInGroup }) => (
-        <MessageBubble entry={message} isLastOfGroup={!nextMessageInGroup} onPress={onEntryPress} />
+        <MessageBubble
+          entry={message}
+          isLastOfGroup={!nextMessageInGroup}
+          isDownloading={message.id === downloadingEntryId}
+          onPress={onEntryPress}
+        />
       )}
       // A screen reader activates the view's own wrapper, not the bubble inside it.
       onMessagePress={onEntryPress}

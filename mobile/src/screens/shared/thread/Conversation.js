@@ -47,14 +47,17 @@ export function Conversation({ threadId, thread, history, isLoaded }) {
   );
   useReadMarker(threadId, getLastSequence(history));
 
-  function openEntry({ operation, file, sentAt }) {
+  function openEntry({ id, operation, file, sentAt }) {
     Keyboard.dismiss();
     if (operation) {
       setSelectedOperationId(operation.id);
     } else if (file?.isImage) {
       showPhotos([{ fileKey: file.fileKey, label: formatDateTime(sentAt) }]);
     } else if (file && !download.isPending) {
-      download.mutate({ ...file, path: getFilePath(file.fileKey) }, { onError: showError });
+      download.mutate(
+        { ...file, entryId: id, path: getFilePath(file.fileKey) },
+        { onError: showError },
+      );
     }
   }
 
@@ -74,6 +77,7 @@ export function Conversation({ threadId, thread, history, isLoaded }) {
       <MessageList
         entries={entries}
         olderPage={isOnline && history.at(-1)?.sequence > 1 ? olderPage : null}
+        downloadingEntryId={download.isPending && download.variables.entryId}
         onEntryPress={openEntry}
       />
       {selectedOperation && (
