@@ -63,6 +63,7 @@ class OccupancyResponse(ApiModel):
 class LeakAlertResponse(ApiModel):
     id: UUID
     property: PropertySummary
+    owner_id: UUID
     owner_name: str
     owner_phone: str | None
     # Null when a correction left the reading without a predecessor.

@@ -54,7 +54,7 @@ async def _load_confirmed_examples(context: Context) -> dict[UUID, LabelledText]
         .order_by(request.id.desc())
         .limit(MAX_EXAMPLE_COUNT)
     )
-    return {request_id: LabelledText(*fields) for request_id, *fields in reversed(result.all())}
+    return {row.id: LabelledText(row.description, row.category, row.urgency) for row in result}
 
 
 async def _adopt_examples(context: Context, examples: dict[UUID, LabelledText]) -> None:

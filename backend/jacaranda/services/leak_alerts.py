@@ -113,7 +113,7 @@ async def get_leak_alert(context: Context, actor: Actor, alert_id: UUID) -> Leak
     return LeakAlertResponse.model_validate(
         get_record_fields(LeakAlertResponse, alert.reading)
         | get_record_fields(LeakAlertResponse, alert)
-        | {"owner_name": owner.name, "owner_phone": owner.phone}
+        | {"owner_id": owner.id, "owner_name": owner.name, "owner_phone": owner.phone}
     )
 
 

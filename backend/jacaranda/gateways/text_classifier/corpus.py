@@ -29,7 +29,7 @@ def load_corpus() -> list[LabelledText]:
 
 def load_terms(file_name: str) -> dict[str, list[str]]:
     """Return the terms of all languages in a term list, by label."""
-    terms_by_label = defaultdict(list)
+    terms_by_label: dict[str, list[str]] = defaultdict(list)
     for row in read_rows(CORPUS_DIRECTORY / file_name):
         terms_by_label[row["label"]] += row["terms"].split(", ")
     return terms_by_label
