@@ -60,9 +60,9 @@ def build_care_columns(now: datetime) -> list[Label[Any]]:
         "next_visit_at": select(func.min(Visit.scheduled_at)).where(
             is_inspection, Visit.status.in_(ACTIVE_VISIT_STATUSES), Visit.scheduled_at >= day_start
         ),
-        "next_plan_visit_at": select(func.min(Plan.next_visit_at))
+        "next_plan_visit_at": select(func.min(Plan.next_occurrence_at))
         .filter_by(type=PlanType.INSPECTION, status=PlanStatus.ACTIVE)
-        .where(Plan.property_id == Property.id, Plan.next_visit_at >= day_start),
+        .where(Plan.property_id == Property.id, Plan.next_occurrence_at >= day_start),
         "last_stay_end_date": select(func.max(OccupancyPeriod.end_date)).where(
             is_stay, OccupancyPeriod.start_date <= today
         ),

@@ -29,18 +29,10 @@ from jacaranda.services.readings import (
     build_reading_response,
 )
 from jacaranda.services.scopes import build_visit_scope
-from jacaranda.services.visit_views import EvidenceT
+from jacaranda.services.visit_views import load_evidence
 
 # A crew learns when a home is empty only for the days around its own visit.
 OCCUPANCY_HORIZON = timedelta(days=30)
-
-
-async def load_evidence(
-    context: Context, model: type[EvidenceT], visit_ids: Sequence[UUID]
-) -> dict[UUID, list[EvidenceT]]:
-    statement = select(model).where(model.visit_id.in_(visit_ids)).order_by(model.id)
-    rows = (await context.session.scalars(statement)).all()
-    return {key: [row for row in rows if row.visit_id == key] for key in visit_ids}
 
 
 async def _load_visits(

@@ -3680,6 +3680,11 @@ export interface components {
              */
             id: string;
             property: components["schemas"]["PropertySummary"];
+            /**
+             * Ownerid
+             * Format: uuid
+             */
+            ownerId: string;
             /** Ownername */
             ownerName: string;
             /** Ownerphone */
