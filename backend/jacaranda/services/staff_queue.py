@@ -1,5 +1,6 @@
 """Whatever needs support's next action. The queue is derived from the records, never stored."""
 
+from collections.abc import Iterable
 from functools import cache
 from uuid import UUID
 
@@ -15,15 +16,15 @@ from sqlalchemy import (
     union_all,
 )
 
+from jacaranda.core.database import CompiledStatement
 from jacaranda.core.errors import ConflictError
-from jacaranda.core.pagination import PageQuery, fetch_page
+from jacaranda.core.pagination import CompiledList, PageQuery
 from jacaranda.models.outbox import OutboxMessage
 from jacaranda.models.requests import CLOSED_REQUEST_STATUSES, Urgency
 from jacaranda.models.visits import ACTIVE_VISIT_STATUSES, Visit
 from jacaranda.schemas.staff_queue import (
     QueueGroup,
     QueueGroupCount,
-    QueueItem,
     StaffQueueResponse,
     TriageInput,
 )
@@ -40,46 +41,42 @@ from jacaranda.services.staff_queue_sources import SOURCE_BUILDERS
 
 URGENCY_RANKS = {urgency.value: rank for rank, urgency in enumerate(reversed(Urgency))}
 
-# The statements are built once, and get the current time as this parameter.
+# The statements are compiled once, and get the current time as this parameter.
 _NOW = bindparam("now", type_=DateTime(timezone=True))
 
 
-@cache
-def _build_items_subquery(group: QueueGroup | None) -> Subquery:
-    groups = [group] if group else QueueGroup
-    sources = [source for name in groups for source in SOURCE_BUILDERS[name](_NOW)]
+def _build_items_subquery(groups: Iterable[QueueGroup]) -> Subquery:
+    sources = [source for group in groups for source in SOURCE_BUILDERS[group](_NOW)]
     return union_all(*sources).subquery()
 
 
-def _build_count_column(group: QueueGroup) -> ColumnElement[int]:
-    return select(func.count()).select_from(_build_items_subquery(group)).scalar_subquery()
+@cache
+def _compile_list(group: QueueGroup | None) -> CompiledList:
+    items = _build_items_subquery([group] if group else QueueGroup)
+    urgency_rank = case(URGENCY_RANKS, value=items.c.urgency).label("urgency_rank")
+    sort_columns = [urgency_rank, items.c.waiting_since, items.c.id, items.c.kind]
+    return CompiledList(select(items, urgency_rank), sort_columns, descending=False)
 
 
-_SELECT_COUNTS = select(*(_build_count_column(group) for group in QueueGroup))
+@cache
+def _compile_counts() -> CompiledStatement:
+    def count_items(group: QueueGroup) -> ColumnElement[int]:
+        return select(func.count()).select_from(_build_items_subquery([group])).label(group)
+
+    return CompiledStatement(select(*(count_items(group) for group in QueueGroup)))
 
 
 async def get_staff_queue(
     context: Context, group: QueueGroup | None, page: PageQuery
 ) -> StaffQueueResponse:
     """Return one page, by urgency and then by age, and the count of every group."""
-    items = _build_items_subquery(group)
-    urgency_rank = case(URGENCY_RANKS, value=items.c.urgency)
-    rows, next_cursor = await fetch_page(
-        context.session,
-        select(items).params(now=context.now),
-        page,
-        [urgency_rank, items.c.waiting_since, items.c.id, items.c.kind],
-        descending=False,
-    )
-    counts = (await context.session.execute(_SELECT_COUNTS, {"now": context.now})).one()
+    database = context.runtime.database
+    page_fields = await _compile_list(group).fetch_page(database, page, now=context.now)
+    [counts] = await database.fetch_rows(_compile_counts(), now=context.now)
     return StaffQueueResponse(
-        items=[QueueItem.model_validate(row) for row in rows],
-        next_cursor=next_cursor,
-        counts=[
-            QueueGroupCount(group=name, count=count)
-            for name, count in zip(QueueGroup, counts, strict=True)
-        ],
-        total_count=sum(counts),
+        **page_fields,
+        counts=[QueueGroupCount(group=name, count=counts[name]) for name in QueueGroup],
+        total_count=sum(counts.values()),
         missing_settings=await list_missing_settings(context),
     )
 
