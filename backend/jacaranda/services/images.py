@@ -1,7 +1,5 @@
 """Image decoding."""
 
-import asyncio
-from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -9,6 +7,7 @@ from PIL import Image, ImageOps
 from pillow_heif import register_heif_opener
 
 from jacaranda.core.errors import InvalidInputError, TooLargeError
+from jacaranda.core.rendering import run_rendering
 
 MAX_IMAGE_PIXELS = 60_000_000
 PHOTO_EDGE_PIXELS = 2048
@@ -17,8 +16,6 @@ JPEG_QUALITY = 85
 IMAGE_MIME_TYPES = {"image/jpeg", "image/png", "image/webp", "image/gif", "image/heic"}
 
 register_heif_opener()
-# Decoding the largest image takes hundreds of megabytes, so a worker decodes one at a time.
-_image_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
 
 
 @dataclass(frozen=True)
@@ -64,4 +61,4 @@ def _render_image(content: bytes) -> RenderedImage:
 
 
 async def render_image(content: bytes) -> RenderedImage:
-    return await asyncio.get_running_loop().run_in_executor(_image_executor, _render_image, content)
+    return await run_rendering(_render_image, content)
