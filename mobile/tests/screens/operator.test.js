@@ -10,7 +10,7 @@ import { SettingsScreen } from '../../src/screens/support/manage/SettingsScreen'
 import { TeamInvitationScreen } from '../../src/screens/support/manage/TeamInvitationScreen';
 import { TeamMemberScreen } from '../../src/screens/support/manage/TeamMemberScreen';
 import { ManageScreen } from '../../src/screens/support/ManageScreen';
-import { parseCents } from '../../src/utils/numbers';
+import { parseCents } from '../../src/utils/amounts';
 import { fillField, pressControl } from '../support/interactions';
 import { buildPage, buildRecord } from '../support/records';
 import { renderScreen } from '../support/renderScreen';

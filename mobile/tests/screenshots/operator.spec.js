@@ -38,6 +38,31 @@ test('manage, settings and change log', async ({ app, server }) => {
   await app.captureScreen('manage-settings-error');
 });
 
+test('a business that is not set up yet', async ({ app, server, page }) => {
+  const missingFields = ['companyName', 'taxId', 'calloutCents', 'iban', 'creditorId'];
+  const emptyValues = Object.fromEntries(missingFields.map((name) => [name, null]));
+  const emptyPage = { items: [], nextCursor: null };
+  const overrideResponse = (url, values) =>
+    page.route(url, async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: { ...(await response.json()), ...values } });
+    });
+  await overrideResponse(/\/operator-settings$/, { ...emptyValues, missingFields });
+  await overrideResponse(/\/(price-items|audit-entries)(\?|$)/, emptyPage);
+  await openManageLink(app, server);
+  await app.expectText('Set up your business');
+  await app.captureScreen('manage-incomplete');
+  await app.pressControl('Items, plans and call-out');
+  await app.captureScreen('prices-empty');
+  await app.pressControl('Add an item');
+  await app.pressControl('Save');
+  await app.captureScreen('prices-item-errors');
+  await app.pressControl('Back');
+  await app.pressControl('Back');
+  await app.pressControl('Change log');
+  await app.captureScreen('manage-change-log-empty');
+});
+
 test('team', async ({ app, server }) => {
   await openManageLink(app, server, 'Crew and support');
   await app.captureScreen('team-list');
@@ -69,7 +94,9 @@ test('price list', async ({ app, server, page }) => {
   await app.pressControl('Back');
   await app.pressControl('Pool plan');
   await app.captureScreen('prices-item-form');
-  await app.pressControl('Back');
+  await app.fillField('Price, VAT included', '30,0');
+  await app.pressControl('Save');
+  await app.expectText('Per visit, plus call-out');
   await app.pressControl('Back');
   await app.pressControl('Import CSV');
   await app.captureScreen('prices-import');

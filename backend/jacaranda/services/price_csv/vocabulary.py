@@ -48,7 +48,8 @@ CATEGORIES = _index_synonyms(
         Category.POOL: "piscina, schwimmbad, zwembad, piscine",
         Category.GARDEN: "gardening, jardin, jardineria, garten, tuin, tradgard",
         Category.CLEANING: "limpieza, reinigung, schoonmaak, stadning, menage, nettoyage",
-        Category.HANDYMAN: "manitas, reparaciones, handwerker, klusjesman, hantverkare, bricolage",
+        Category.HANDYMAN: "arreglos, manitas, reparaciones, handwerker, reparaturen, "
+        "klussen, klusjesman, hantverkare, bricolage",
         Category.INSPECTION: "inspeccion, revision, inspektion, inspectie, besiktning",
         Category.OTHER: "otro, otros, sonstiges, overig, ovrigt, autre",
     }

@@ -1,9 +1,10 @@
-// These fields hold text. The form converts it on submission with utils/numbers.js.
+// These fields hold text. The form converts it on submission with the same parser.
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from './Fields';
 import { useFormatters } from '../../context/LocaleContext';
-import { parseCents, parseDecimal } from '../../utils/numbers';
+import { parseCents } from '../../utils/amounts';
+import { parseDecimal } from '../../utils/numbers';
 import { AppText } from '../common/AppText';
 
 function ParsedField({ form, name, unit, parseText, formatLimit, invalidMessage, ...props }) {

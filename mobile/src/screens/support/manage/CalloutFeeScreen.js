@@ -7,7 +7,8 @@ import {
   useOperatorSettingsQuery,
   useUpdateOperatorSettingsMutation,
 } from '../../../queries/operatorSettings';
-import { formatCentsInput, parseCents, parseDecimal } from '../../../utils/numbers';
+import { parseCents } from '../../../utils/amounts';
+import { formatCentsInput, parseDecimal } from '../../../utils/numbers';
 
 function CalloutFeeForm({ settings }) {
   const { t, i18n } = useTranslation();

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../../components/common/Screen';
@@ -40,7 +41,9 @@ export function EditorScreen({ form, submitLabel, submitIcon, ...screenProps }) 
  * copy is held back while the current one loads.
  */
 export function RecordLoader({ title, query, children }) {
-  const isAwaitingRefetch = query.isFetching && !query.isFetchedAfterMount;
-  if (query.data !== undefined && !isAwaitingRefetch) return children(query.data);
+  const [record, setRecord] = useState();
+  // The record is taken once, so that a later refetch cannot unmount the form.
+  if (record === undefined && query.data !== undefined && !query.isFetching) setRecord(query.data);
+  if (record !== undefined) return children(record);
   return <Screen title={title} query={{ ...query, data: undefined }} />;
 }

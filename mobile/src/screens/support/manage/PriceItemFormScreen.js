@@ -9,7 +9,8 @@ import { AmountField, IntegerField } from '../../../components/forms/NumberField
 import { SwitchField } from '../../../components/forms/SwitchField';
 import { usePriceItemQuery, useSavePriceItemMutation } from '../../../queries/priceItems';
 import { getEnumValues } from '../../../services/apiRules';
-import { formatCentsInput, parseCents, parseDecimal } from '../../../utils/numbers';
+import { parseCents } from '../../../utils/amounts';
+import { formatCentsInput, parseDecimal } from '../../../utils/numbers';
 
 const NEW_ITEM = {
   code: '',

@@ -90,7 +90,6 @@ function ProfessionalDetails({ member, navigation }) {
         <ListRow
           icon="calendar"
           title={t('operator.team.daysOff')}
-          subtitle={t('operator.team.openVisits', { count: member.openVisitCount })}
           onPress={() =>
             navigation.navigate('DaysOff', { crewId: member.id, crewName: member.name })
           }
@@ -132,7 +131,15 @@ export function TeamMemberScreen({ navigation, route }) {
             <AppText variant="caption" selectable>
               {member.email}
             </AppText>
-            <MemberBadge member={member} />
+            <Row wrap gap="sm" justify="center">
+              <MemberBadge member={member} />
+              {member.openVisitCount > 0 && (
+                <Badge
+                  icon="calendar"
+                  label={t('operator.team.openVisits', { count: member.openVisitCount })}
+                />
+              )}
+            </Row>
             <AppText color="textSecondary" align="center">
               {t(`operator.team.standingMessages.${getMemberStanding(member)}`)}
             </AppText>
