@@ -1,5 +1,6 @@
 import pytest
 
+from jacaranda.models.idempotency import IdempotencyRecord
 from jacaranda.models.properties import Property
 from tests.support.builders import build_property_input, create_owner
 from tests.support.harness import read_body, read_error
@@ -64,3 +65,12 @@ async def test_repeat_does_not_recreate_a_deleted_record(owner):
     await owner.delete(f"/properties/{home['id']}")
 
     assert (await post_property(owner)).status_code == 404
+
+
+@pytest.mark.parametrize(("days", "expected_count"), [(364, 1), (366, 0)])
+async def test_key_is_kept_for_a_year(harness, owner, days, expected_count):
+    await post_property(owner)
+
+    await harness.advance_time(days=days)
+
+    assert len(await harness.list_rows(IdempotencyRecord)) == expected_count

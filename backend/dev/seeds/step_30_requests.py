@@ -81,6 +81,16 @@ COMPLETED_JOBS = [
 ]
 # fmt: on
 URGENCIES = {"emergency": Urgency.EMERGENCY, "quoted": Urgency.HIGH, "expired_quote": Urgency.LOW}
+# The workday on which each request was submitted and quoted. Lists sort in this order.
+SUBMISSION_WORKDAYS = {
+    "filter_sand": -22, "fuse_board": -19, "hedge": -16, "declined": -15, "basin_trap": -13,
+    "expired_quote": -13, "shutter": -10, "cancelled": -9, "deep_clean": -8, "green_pool": -6,
+    "revision": -5, "awaiting_approval": -4, "overdue": -4, "paused": -3, "on_site": -3,
+    "flagged_check_in": -3, "accepted": -2, "scheduled_later": -2, "scheduled_tomorrow": -2,
+    "scheduled_today": -2, "en_route": -2, "quoted": -1,
+}  # fmt: skip
+
+Jobs = dict[str, JobScript]
 
 
 async def create_submitted_job(seeder: Seeder, name: str, at: datetime) -> JobScript:
@@ -89,72 +99,61 @@ async def create_submitted_job(seeder: Seeder, name: str, at: datetime) -> JobSc
     return await submit_request(seeder, name, at, property_name, category, description, urgency)
 
 
-async def create_quoted_job(seeder: Seeder, name: str, workday: int) -> JobScript:
-    minute = len(seeder.request_ids) * 2
+async def create_quoted_job(seeder: Seeder, name: str) -> JobScript:
+    workday, minute = SUBMISSION_WORKDAYS[name], len(seeder.request_ids) * 2
     job = await create_submitted_job(seeder, name, get_working_time(workday, 9, minute))
     await job.send_quote(get_working_time(workday, 11, minute), REQUESTS[name][2])
     return job
 
 
-async def create_scheduled_job(
-    seeder: Seeder, name: str, workday: int, scheduled_at: datetime
-) -> JobScript:
-    job = await create_quoted_job(seeder, name, workday)
+async def schedule_job(jobs: Jobs, name: str, scheduled_at: datetime) -> JobScript:
+    job, workday = jobs[name], SUBMISSION_WORKDAYS[name]
     await job.accept_quote(get_working_time(workday, 13, 24))
     await job.book_visit(get_working_time(workday, 16, 5), scheduled_at)
     return job
 
 
-async def insert_closed_requests(seeder: Seeder) -> None:
+async def close_requests(jobs: Jobs) -> None:
     for name, workday, note, rating, comment in COMPLETED_JOBS:
         scheduled_at = get_working_time(workday, 10)
-        job = await create_scheduled_job(seeder, name, workday - 2, scheduled_at)
+        job = await schedule_job(jobs, name, scheduled_at)
         await job.perform_work(scheduled_at, note, pause=name == "filter_sand")
         await job.approve_work(get_working_time(workday, 19, 12), rating, comment)
-    job = await create_quoted_job(seeder, "declined", -15)
-    await job.decline_quote(get_working_time(-14, 18, 40))
-    job = await create_scheduled_job(seeder, "cancelled", -9, get_working_time(-7, 12))
+    await jobs["declined"].decline_quote(get_working_time(-14, 18, 40))
+    job = await schedule_job(jobs, "cancelled", get_working_time(-7, 12))
     await job.cancel_request(get_working_time(-8, 8, 50))
 
 
-async def insert_waiting_requests(seeder: Seeder) -> None:
-    await create_quoted_job(seeder, "expired_quote", -13)
-    async with seeder.open_transaction(at=get_working_time(-13, 12) + QUOTE_VALIDITY) as context:
-        await expire_next_quote(context)
-
+async def advance_recent_requests(jobs: Jobs) -> None:
     scheduled_at = get_working_time(-2, 12)
-    job = await create_scheduled_job(seeder, "revision", -5, scheduled_at)
+    job = await schedule_job(jobs, "revision", scheduled_at)
     await job.perform_work(scheduled_at, "Rehung the shutter and adjusted the catch.")
     await job.request_revision(get_working_time(-1, 9, 15), "It still catches on the sill.")
 
     scheduled_at = get_working_time(-1, 10)
-    job = await create_scheduled_job(seeder, "awaiting_approval", -4, scheduled_at)
+    job = await schedule_job(jobs, "awaiting_approval", scheduled_at)
     note = "The trap was cracked. Replaced it and both seals, and dried the floor."
     await job.perform_work(scheduled_at, note, pause=True)
 
-    await create_scheduled_job(seeder, "overdue", -4, get_working_time(-1, 16))
-    job = await create_quoted_job(seeder, "accepted", -2)
-    await job.accept_quote(get_working_time(-1, 18, 2))
-    await create_quoted_job(seeder, "quoted", -1)
-    await create_submitted_job(seeder, "submitted", get_recent_time(170))
-    await create_submitted_job(seeder, "emergency", get_recent_time(12))
+    await schedule_job(jobs, "overdue", get_working_time(-1, 16))
+    await jobs["accepted"].accept_quote(get_working_time(-1, 18, 2))
 
 
-async def insert_current_visits(seeder: Seeder) -> None:
+async def insert_current_visits(jobs: Jobs) -> None:
     """Work that is under way is timed from the present, whatever the hour."""
     scheduled_at = get_working_time(-1, 16)
-    job = await create_scheduled_job(seeder, "paused", -3, scheduled_at)
+    job = await schedule_job(jobs, "paused", scheduled_at)
     await job.start_work(scheduled_at)
     note = "The bearing is worn. A new one is on order."
     await job.record_event(get_working_time(-1, 17, 20), VisitEventType.PAUSE, note)
 
     scheduled_at = round_down_to_quarter_hour(get_recent_time(10))
     for name, distance_m in (("on_site", 18), ("flagged_check_in", 410)):
-        job = await create_scheduled_job(seeder, name, -3, scheduled_at)
+        job = await schedule_job(jobs, name, scheduled_at)
         await job.start_work(scheduled_at, distance_m)
 
     scheduled_at = max(scheduled_at + timedelta(hours=1), get_working_time(0, 9))
-    job = await create_scheduled_job(seeder, "en_route", -2, scheduled_at)
+    job = await schedule_job(jobs, "en_route", scheduled_at)
     await job.record_departure(get_recent_time(4))
 
     for name, time in (
@@ -162,10 +161,16 @@ async def insert_current_visits(seeder: Seeder) -> None:
         ("scheduled_tomorrow", get_working_time(1, 9)),
         ("scheduled_later", get_working_time(2, 11, 30)),
     ):
-        await create_scheduled_job(seeder, name, -2, time)
+        await schedule_job(jobs, name, time)
 
 
 async def insert_records(seeder: Seeder) -> None:
-    await insert_closed_requests(seeder)
-    await insert_current_visits(seeder)
-    await insert_waiting_requests(seeder)
+    jobs = {name: await create_quoted_job(seeder, name) for name in SUBMISSION_WORKDAYS}
+    await create_submitted_job(seeder, "submitted", get_recent_time(170))
+    await create_submitted_job(seeder, "emergency", get_recent_time(12))
+    await close_requests(jobs)
+    expires_at = get_working_time(SUBMISSION_WORKDAYS["expired_quote"], 12) + QUOTE_VALIDITY
+    async with seeder.open_transaction(at=expires_at) as context:
+        await expire_next_quote(context)
+    await advance_recent_requests(jobs)
+    await insert_current_visits(jobs)

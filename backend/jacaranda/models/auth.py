@@ -13,7 +13,7 @@ class AuthToken(Record):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     token_hash: Mapped[bytes] = mapped_column(unique=True)
-    last_used_at: Mapped[datetime]
+    last_used_at: Mapped[datetime] = mapped_column(index=True)
 
 
 class CodePurpose(StrEnum):
@@ -29,10 +29,10 @@ class VerificationCode(Record):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     purpose: Mapped[CodePurpose]
     # The address that receives the code.
-    email: Mapped[str]
+    email: Mapped[str] = mapped_column(index=True)
     # Null until the outbox generates and sends the code.
     code_digest: Mapped[bytes | None]
-    expires_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
 
 
 class AuthAttemptCounter(Base):

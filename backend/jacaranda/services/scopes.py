@@ -3,7 +3,19 @@
 from typing import TypeVar, cast
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Uuid, bindparam, exists, false, or_, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    exists,
+    false,
+    func,
+    or_,
+    select,
+    true,
+)
 from sqlalchemy.orm import aliased
 
 from jacaranda.core.errors import NotFoundError
@@ -85,4 +97,6 @@ def build_thread_scope(actor: Actor) -> Scope:
     is_own_thread = ChatThread.user_id == actor.id
     if actor.role is Role.OWNER:
         return is_own_thread
-    return or_(is_own_thread, ChatThread.request_id.in_(select_assigned_request_ids(actor)))
+    # Under OR, PostgreSQL uses an index for an array but not for a subquery.
+    request_ids = func.array(select_assigned_request_ids(actor).scalar_subquery())
+    return or_(is_own_thread, ChatThread.request_id == any_(request_ids))

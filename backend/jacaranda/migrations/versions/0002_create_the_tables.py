@@ -241,6 +241,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_tokens")),
         sa.UniqueConstraint("token_hash", name=op.f("uq_auth_tokens_token_hash")),
     )
+    op.create_index(
+        op.f("ix_auth_tokens_last_used_at"), "auth_tokens", ["last_used_at"], unique=False
+    )
     op.create_index(op.f("ix_auth_tokens_user_id"), "auth_tokens", ["user_id"], unique=False)
     op.create_table(
         "data_exports",
@@ -291,6 +294,12 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("user_id", "path", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_index(
+        op.f("ix_idempotency_records_created_at"),
+        "idempotency_records",
+        ["created_at"],
+        unique=False,
     )
     op.create_table(
         "notifications",
@@ -498,6 +507,12 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "user_id", "purpose", name=op.f("uq_verification_codes_user_id_purpose")
         ),
+    )
+    op.create_index(
+        op.f("ix_verification_codes_email"), "verification_codes", ["email"], unique=False
+    )
+    op.create_index(
+        op.f("ix_verification_codes_expires_at"), "verification_codes", ["expires_at"], unique=False
     )
     op.create_table(
         "access_notes",
