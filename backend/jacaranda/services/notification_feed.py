@@ -1,13 +1,15 @@
 """The in-app feed, the unread counts and the user's devices."""
 
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import func, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 
+from jacaranda.core.database import CompiledStatement
 from jacaranda.core.pagination import PageQuery, fetch_page
 from jacaranda.models.notifications import Device, Notification
-from jacaranda.models.users import User
+from jacaranda.models.users import Role, User
 from jacaranda.schemas.base import Page, get_record_fields
 from jacaranda.schemas.notifications import NotificationResponse, UnreadCountsResponse
 from jacaranda.services.context import Actor, Context
@@ -17,7 +19,7 @@ from jacaranda.services.notifications import (
     match_unread,
     render_notification,
 )
-from jacaranda.services.scopes import get_scoped_record
+from jacaranda.services.scopes import create_placeholder_actor, get_scoped_record
 from jacaranda.services.threads import select_unread_thread_count
 
 
@@ -47,17 +49,22 @@ async def mark_feed_read(context: Context, actor: Actor, last_id: UUID) -> None:
     await mark_notifications_read(context, actor, is_not_later)
 
 
-async def get_unread_counts(context: Context, actor: Actor) -> UnreadCountsResponse:
-    result = await context.session.execute(
+@cache
+def _compile_unread_counts(role: Role) -> CompiledStatement:
+    actor = create_placeholder_actor(role)
+    notification_count = select(func.count()).where(match_unread(actor))
+    return CompiledStatement(
         select(
             select_unread_thread_count(actor).scalar_subquery().label("thread_count"),
-            select(func.count())
-            .where(match_unread(actor))
-            .scalar_subquery()
-            .label("notification_count"),
+            notification_count.scalar_subquery().label("notification_count"),
         )
     )
-    return UnreadCountsResponse.model_validate(result.one())
+
+
+async def get_unread_counts(context: Context, actor: Actor) -> UnreadCountsResponse:
+    statement = _compile_unread_counts(actor.role)
+    [counts] = await context.runtime.database.fetch_rows(statement, actor_id=actor.id)
+    return UnreadCountsResponse.model_validate(counts)
 
 
 async def register_device(context: Context, actor: Actor, token: str) -> UUID:

@@ -1,5 +1,6 @@
 """Opening, closing, listing and reading chat threads."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -20,7 +21,11 @@ from jacaranda.schemas.threads import MessageResponse, ThreadInput, ThreadRespon
 from jacaranda.services.context import Actor, Context
 from jacaranda.services.events import Frame, publish_event, publish_invalidation
 from jacaranda.services.notifications import mark_notifications_read
-from jacaranda.services.scopes import build_thread_scope, get_scoped_record
+from jacaranda.services.scopes import (
+    build_thread_scope,
+    create_placeholder_actor,
+    get_scoped_record,
+)
 
 READ_SEQUENCE_COLUMNS = {
     Role.OWNER: ChatThread.owner_read_sequence,
@@ -109,7 +114,10 @@ def select_unread_thread_count(actor: Actor) -> Select[int]:
     return select(func.count()).select_from(ChatThread).where(build_thread_scope(actor), is_unread)
 
 
-def _select_threads(actor: Actor) -> Select[*tuple[Any, ...]]:
+@cache
+def _select_threads(role: Role) -> Select[*tuple[Any, ...]]:
+    """Takes the parameter `actor_id`."""
+    actor = create_placeholder_actor(role)
     thread_user, crew, unread = aliased(User), aliased(User), aliased(ChatMessage)
     unread_count = select(func.count()).where(
         unread.thread_id == ChatThread.id,
@@ -117,7 +125,7 @@ def _select_threads(actor: Actor) -> Select[*tuple[Any, ...]]:
         unread.sender_role != actor.role,
     )
     other_sequences = [
-        column for role, column in READ_SEQUENCE_COLUMNS.items() if role is not actor.role
+        column for reader, column in READ_SEQUENCE_COLUMNS.items() if reader is not role
     ]
     is_last_message = and_(
         ChatMessage.thread_id == ChatThread.id, ChatMessage.sequence == ChatThread.last_sequence
@@ -163,8 +171,8 @@ def _build_thread_response(row: Row[*tuple[Any, ...]]) -> ThreadResponse:
 
 
 async def get_thread_detail(context: Context, actor: Actor, thread_id: UUID) -> ThreadResponse:
-    result = await context.session.execute(_select_threads(actor).where(ChatThread.id == thread_id))
-    row = result.first()
+    statement = _select_threads(actor.role).where(ChatThread.id == thread_id)
+    row = (await context.session.execute(statement, {"actor_id": actor.id})).first()
     if row is None:
         raise NotFoundError("ChatThread", thread_id)
     return _build_thread_response(row)
@@ -174,7 +182,7 @@ async def list_threads(
     context: Context, actor: Actor, page: PageQuery, status: ThreadStatus | None
 ) -> Page[ThreadResponse]:
     """List by latest activity. Support sees every thread, so its list omits the empty ones."""
-    statement = _select_threads(actor)
+    statement = _select_threads(actor.role).params(actor_id=actor.id)
     if actor.role is Role.SUPPORT:
         # A bound parameter would not match the predicate of the partial index.
         statement = statement.where(ChatThread.last_sequence > text("0"))

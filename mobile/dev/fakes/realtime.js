@@ -48,8 +48,10 @@ export function createFakeLocationUpdates() {
 
 /** Sockets are real, but follow the fake `network`. `socketServer.js` has an in-process stand-in. */
 export function createFakeRealtimeDependencies({ network }) {
+  const sockets = [];
   function openWebSocket(url) {
     const socket = new WebSocket(url);
+    sockets.push(socket);
     const unsubscribe = network.subscribe((isConnected) => isConnected || socket.close());
     socket.addEventListener('close', unsubscribe);
     socket.addEventListener('error', () => {});
@@ -57,6 +59,7 @@ export function createFakeRealtimeDependencies({ network }) {
     return socket;
   }
   return {
+    sockets,
     openWebSocket,
     pushService: createFakePushService(),
     locationUpdates: createFakeLocationUpdates(),

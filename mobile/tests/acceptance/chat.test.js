@@ -17,11 +17,50 @@ async function createThread() {
   return { owner, agent, id, path: `/threads/${id}` };
 }
 
+function waitUntilConnected({ sockets }) {
+  return waitFor(() => expect(sockets.at(-1)?.readyState).toBe(WebSocket.OPEN));
+}
+
 async function openThread() {
   await pressControl(/^Chats/, 'tab');
   await pressControl(/Insurance papers/);
   await screen.findByText('How can we help?');
 }
+
+describe('Notifications and tracking', () => {
+  it('acceptance check 5: a quote of 2 x 4000 and 3500 reaches the owner as a push and 11500', async () => {
+    const { owner, agent, request } = await server.createJob('submitted');
+    const fakes = await renderApp(owner);
+    const { pushService } = fakes;
+    await waitUntilConnected(fakes);
+
+    await agent.post(`/requests/${request.id}/quotes`, { lines: [{ code: 'POOL-PUMP', qty: 2 }] });
+
+    const push = { title: 'Your quote is ready: €115.00', resourceId: request.id };
+    await waitFor(() => expect(pushService.notifications).toMatchObject([push]));
+    expect(await server.anonymous.get('/dev/pushes')).toContainEqual(
+      expect.objectContaining({ ...push, userId: owner.user.id }),
+    );
+    pushService.pressNotification(pushService.notifications[0]);
+    expect(await screen.findByRole('button', { name: /^Accept.*€115\.00/ })).toBeOnTheScreen();
+    expect(screen.getByText('2 × €40.00')).toBeOnTheScreen();
+    expect(screen.getByText('€35.00')).toBeOnTheScreen();
+  });
+
+  it("moves the crew on the owner's request without a refresh", async () => {
+    const { owner, crew, request, visit } = await server.createJob('started', {
+      crew: await server.createCrew(),
+    });
+    const fakes = await renderApp(owner);
+    fakes.pushService.pressNotification({ resource: 'requests', resourceId: request.id });
+    await screen.findByText("Waiting for the crew's position");
+    await waitUntilConnected(fakes);
+
+    await crew.put(`/visits/${visit.id}/position`, { lat: 36.5993, lng: -4.6373 });
+
+    expect(await screen.findByText('400 m from the property')).toBeOnTheScreen();
+  });
+});
 
 describe('Chat', () => {
   it('acceptance check 11: a closed thread is reopened and shows a sent file', async () => {

@@ -34,11 +34,25 @@ test('first chat', async ({ app, server }) => {
   await app.captureScreen('chat-thread-empty');
 });
 
-test('notifications', async ({ app, server, page }) => {
+test('notifications', async ({ app, server }) => {
   await app.openApp(await server.signIn('karin'));
-  await app.expectText('Home');
-  await page.evaluate(() => window.fakes.pushService.pressNotification({}));
+  await app.pressControl('Notifications');
   await app.captureScreen('notifications');
   await app.pressControl('Notification settings');
   await app.captureScreen('notification-settings');
+});
+
+test('tracking', async ({ app, server }) => {
+  const { owner, crew, request, visit } = await server.createJob('scheduled');
+  await app.openApp(crew, `visits/${visit.id}`);
+  await app.pressControl('On my way');
+  await app.captureScreen('tracking-consent');
+  await app.pressControl('Share during jobs');
+  await app.expectText('Sharing your position');
+  await app.captureScreen('tracking-crew');
+  await app.openApp(owner, `requests/${request.id}`);
+  await app.expectText("Waiting for the crew's position");
+  await crew.put(`/visits/${visit.id}/position`, { lat: 36.593, lng: -4.633 });
+  await app.expectText('Live');
+  await app.captureScreen('tracking-owner');
 });

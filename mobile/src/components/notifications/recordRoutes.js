@@ -7,7 +7,7 @@ const ROUTES_BY_ROLE = {
   owner: {
     requests: ['RequestDetail', 'requestId'],
     visits: ['VisitDetail', 'visitId'],
-    properties: ['Vault', 'propertyId'],
+    'home-checks': ['HomeCare', 'propertyId'],
     plans: ['PlanDetail', 'planId'],
     'key-holdings': ['KeyHoldingDetail', 'keyHoldingId'],
   },
@@ -18,12 +18,14 @@ const ROUTES_BY_ROLE = {
     'key-holdings': ['StaffKeyHolding', 'keyHoldingId'],
   },
 };
-const TABS_BY_RESOURCE = { jobs: 'Jobs', exports: 'Account' };
+// These screens take no id.
+const FIXED_ROUTES = {
+  jobs: { name: 'Tabs', params: { screen: 'Jobs' } },
+  exports: { name: 'DataExport' },
+};
 
-/** Returns the `{name, params}` of the screen on which `role` sees a record, or null. */
+/** Returns the `{name, params}` of the screen on which `role` sees a record, if any. */
 export function getRecordRoute(role, resource, recordId) {
   const [name, parameterName] = ROUTES_BY_ROLE[role][resource] ?? SHARED_ROUTES[resource] ?? [];
-  if (name) return { name, params: { [parameterName]: recordId } };
-  const screen = TABS_BY_RESOURCE[resource];
-  return screen ? { name: 'Tabs', params: { screen } } : null;
+  return name ? { name, params: { [parameterName]: recordId } } : FIXED_ROUTES[resource];
 }
