@@ -1,9 +1,6 @@
-import socket
 from dataclasses import replace
-from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
 from pydantic import AnyUrl
 
 from jacaranda.core.localization import Locale
@@ -19,29 +16,17 @@ from tests.support.jobs import (
     create_quoted_job,
     create_scheduled_job,
 )
+from tests.support.production import run_smtp_server
 
 QUOTE_TITLE = "Your quote is ready: €115.00"
 REMINDER_TITLE = "Please check the work at Villa Azahar"
 OWNER_MESSAGE_TITLE = "Message from Karin Lindqvist"
 
 
-class RecordingSmtpHandler:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-
 @pytest.fixture
-def smtp_server():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
-    controller = Controller(RecordingSmtpHandler(), hostname="127.0.0.1", port=port)
-    controller.start()
-    yield controller
-    controller.stop()
+def mailbox():
+    with run_smtp_server() as mailbox:
+        yield mailbox
 
 
 def list_email_subjects(harness, user):
@@ -102,18 +87,20 @@ async def test_reassignment_emails_both_crews_although_smtp_fails_once(harness):
     assert list_email_subjects(harness, next_crew) == ["Job at Villa Azahar"]
 
 
-async def test_reminder_reaches_an_smtp_server_in_the_owners_language(harness, smtp_server):
+async def test_reminder_reaches_an_smtp_server_in_the_owners_language(harness, mailbox):
     owner = await create_owner(harness, locale=Locale.SPANISH)
     home = await create_property(owner, name="<b>Ñandú</b> & {co}")
     await create_finished_job(harness, owner=owner, property_id=home["id"])
-    mail = SmtpMailSender(AnyUrl(f"smtp://127.0.0.1:{smtp_server.port}"), "hello@example.com")
+    mail = SmtpMailSender(
+        AnyUrl(f"smtp://127.0.0.1:{mailbox.port}"), harness.runtime.settings.mail_from
+    )
     harness.runtime = replace(
         harness.runtime, gateways=replace(harness.runtime.gateways, mail=mail)
     )
 
     await harness.advance_time(days=3)
 
-    [message] = smtp_server.handler.messages
+    [message] = mailbox.messages
     assert message["To"] == owner.email
     assert message["Subject"] == "Revisa el trabajo en <b>Ñandú</b> & {co}"
     assert "18 de enero de 2027" in message.get_content()

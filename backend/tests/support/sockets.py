@@ -13,15 +13,10 @@ from websockets.exceptions import ConnectionClosed
 
 from jacaranda.main import create_app
 from jacaranda.services.push import WebSocketPushService
+from tests.support.production import wait_until
 
 # Only a failing test waits this long.
 TIMEOUT_SECONDS = 20
-
-
-async def wait_until(predicate):
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while not predicate():  # noqa: ASYNC110
-            await asyncio.sleep(0.01)
 
 
 @dataclass
@@ -75,10 +70,14 @@ async def run_socket_server(harness):
     push_service = harness.fakes.push.delegate = WebSocketPushService(settings.database_url)
     app = create_app(settings, harness.runtime.gateways)
     server = uvicorn.Server(uvicorn.Config(app, ws="websockets-sansio", log_config=None))
+
+    async def has_started():
+        return server.started
+
     with socket.create_server(("127.0.0.1", 0)) as listener:
         port = listener.getsockname()[1]
         server_task = asyncio.create_task(server.serve([listener]))
-        await wait_until(lambda: server.started)
+        await wait_until(has_started)
         try:
             async with AsyncExitStack() as exit_stack:
                 yield SocketServer(port, exit_stack)
