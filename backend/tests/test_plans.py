@@ -52,6 +52,16 @@ async def test_plan_lists_its_booked_visit_before_the_later_dates(harness):
     ]
 
 
+async def test_missed_visit_is_listed_as_overdue_and_is_not_the_next_one(harness):
+    plan = await create_plan(harness)
+
+    await harness.advance_time(days=3)
+
+    record = await plan.fetch_record()
+    assert record["upcomingVisits"][0]["isOverdue"]
+    assert record["nextVisitAt"] == "2027-01-20T08:00:00Z"
+
+
 @pytest.mark.parametrize(
     ("overrides", "expected_error"),
     [

@@ -5,6 +5,7 @@ from uuid import UUID
 from dev.logins import CARMEN, INES, MATEO
 from dev.schedule import get_working_time
 from dev.seed import Seeder
+from jacaranda.core.pagination import PageQuery
 from jacaranda.models.key_holdings import KeyHolding
 from jacaranda.schemas.key_holdings import KeyHoldingInput, KeyReceiptInput, KeySignOutInput
 from jacaranda.services import access, key_holdings, key_sets
@@ -40,3 +41,5 @@ async def insert_records(seeder: Seeder) -> None:
             await key_sets.sign_out_keys(context, agent, form)
         async with seeder.open_transaction(at=get_working_time(workday_offset, 14, 40)) as context:
             await key_sets.sign_in_keys(context, agent, tag)
+    async with seeder.open_transaction() as context:
+        await access.list_visit_access(context, seeder.actors[MATEO], PageQuery(limit=20))

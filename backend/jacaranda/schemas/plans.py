@@ -42,6 +42,7 @@ class PlanVisit(ApiModel):
     # Null for an occurrence that is not booked yet.
     visit_id: UUID | None
     scheduled_at: datetime
+    is_overdue: bool = False
 
 
 class PlanResponse(ApiModel):

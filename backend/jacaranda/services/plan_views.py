@@ -22,6 +22,7 @@ from jacaranda.schemas.plans import PlanAction, PlanOffer, PlanPreview, PlanResp
 from jacaranda.services import plans, pricing
 from jacaranda.services.context import Actor, Context
 from jacaranda.services.plan_occurrences import iterate_occurrences
+from jacaranda.services.visit_views import build_visit_summary, select_visit_summaries
 
 LISTED_VISIT_COUNT = 4
 ACTION_STATUSES = {
@@ -90,7 +91,9 @@ def _build_plan_response(actor: Actor, row: AnyRow, booked: list[PlanVisit]) -> 
         | get_record_fields(PlanResponse, row)
         | {
             "lines": [pricing.build_line_response(line, actor.locale) for line in lines],
-            "next_visit_at": visits[0].scheduled_at if visits else None,
+            "next_visit_at": next(
+                (visit.scheduled_at for visit in visits if not visit.is_overdue), None
+            ),
             "upcoming_visits": visits[:LISTED_VISIT_COUNT],
             "allowed_actions": [
                 action for action, status in ACTION_STATUSES.items() if status in next_statuses
@@ -102,12 +105,17 @@ def _build_plan_response(actor: Actor, row: AnyRow, booked: list[PlanVisit]) -> 
 async def _build_plan_responses(
     context: Context, actor: Actor, rows: Sequence[AnyRow]
 ) -> list[PlanResponse]:
-    statement = select(Visit.plan_id, Visit.id.label("visit_id"), Visit.scheduled_at).where(
+    statement = select_visit_summaries().where(
         Visit.plan_id.in_([row.Plan.id for row in rows]), Visit.status.in_(UPCOMING_VISIT_STATUSES)
     )
     visits_by_plan = defaultdict(list)
-    for visit in await context.session.execute(statement):
-        visits_by_plan[visit.plan_id].append(PlanVisit.model_validate(visit))
+    for visit_row in await context.session.execute(statement):
+        visit = build_visit_summary(context, visit_row)
+        visits_by_plan[visit.plan_id].append(
+            PlanVisit(
+                visit_id=visit.id, scheduled_at=visit.scheduled_at, is_overdue=visit.is_overdue
+            )
+        )
     return [_build_plan_response(actor, row, visits_by_plan[row.Plan.id]) for row in rows]
 
 

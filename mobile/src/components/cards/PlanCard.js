@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { AmountRow } from './QuoteCard';
 import { useFormatters } from '../../context/LocaleContext';
 import { CATEGORY_APPEARANCES } from '../../styles/appearances';
-import { joinParts } from '../../utils/formatters';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -24,11 +23,13 @@ export function PlanCard({ plan, onPress }) {
       <ListRow
         {...CATEGORY_APPEARANCES[plan.type]}
         title={t(`common.visitTitles.${plan.type}`)}
-        subtitle={joinParts(plan.propertyName, t(`plans.frequencies.${plan.frequency}`))}
+        subtitle={plan.propertyName}
         badge={
           <Badge label={t(`plans.statuses.${plan.status}`)} {...PLAN_APPEARANCES[plan.status]} />
         }
-      />
+      >
+        <AppText variant="caption">{t(`plans.frequencies.${plan.frequency}`)}</AppText>
+      </ListRow>
       <Row wrap gap="xs" justify="space-between">
         <AppText variant="caption">
           {plan.nextVisitAt

@@ -4517,6 +4517,11 @@ export interface components {
              * Format: date-time
              */
             scheduledAt: string;
+            /**
+             * Isoverdue
+             * @default false
+             */
+            isOverdue: boolean;
         };
         /** PositionInput */
         PositionInput: {

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CancelPlanButton, PausePlanButton, ResumePlanButton } from './PlanActions';
 import { PlanPriceCard } from '../../../components/cards/PlanCard';
-import { VisitCard } from '../../../components/cards/VisitCard';
 import { Avatar } from '../../../components/common/Avatar';
-import { StatusChip } from '../../../components/common/Badge';
+import { StatusChip, VisitStatusChip } from '../../../components/common/Badge';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { CardList } from '../../../components/common/Card';
@@ -28,18 +27,33 @@ function UpcomingVisits({ plan, onOpenVisit }) {
   return (
     <Section title={t('plans.detail.upcoming')}>
       <CardList>
-        {plan.upcomingVisits.map(({ visitId, scheduledAt }) => (
+        {plan.upcomingVisits.map(({ visitId, scheduledAt, isOverdue }) => (
           <ListRow
             key={visitId ?? scheduledAt}
             leading={<DateTile instant={scheduledAt} />}
             title={formatDate(scheduledAt)}
             subtitle={formatTime(scheduledAt)}
-            badge={visitId && <StatusChip kind="visit" status="scheduled" />}
+            badge={
+              visitId && <StatusChip kind="visit" status={isOverdue ? 'overdue' : 'scheduled'} />
+            }
             onPress={visitId && (() => onOpenVisit(visitId))}
           />
         ))}
       </CardList>
     </Section>
+  );
+}
+
+function EarlierVisitCard({ visit, onPress }) {
+  const { formatDate } = useFormatters();
+  return (
+    <CardRow
+      leading={<DateTile instant={visit.scheduledAt} />}
+      title={formatDate(visit.scheduledAt, 'medium')}
+      subtitle={visit.crewName}
+      badge={<VisitStatusChip visit={visit} />}
+      onPress={onPress}
+    />
   );
 }
 
@@ -109,7 +123,9 @@ export function PlanDetailScreen({ navigation, route }) {
             {visitsQuery.data?.length > 0 && <Section title={t('plans.detail.history')} />}
           </>
         }
-        renderItem={(visit) => <VisitCard visit={visit} onPress={() => openVisit(visit.id)} />}
+        renderItem={(visit) => (
+          <EarlierVisitCard visit={visit} onPress={() => openVisit(visit.id)} />
+        )}
         emptyState={null}
       />
     </ScreenFrame>
