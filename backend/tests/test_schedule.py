@@ -136,6 +136,17 @@ async def test_day_move_preview_warns_of_the_target_crew_and_moves_nothing(harne
     assert (await job.fetch_visit())["crewId"] == job.crew.id
 
 
+async def test_day_move_preview_warns_of_moved_visits_that_overlap_each_other(harness):
+    job = await create_job_at(harness, TOMORROW_MORNING)
+    await create_job_at(harness, TOMORROW_MORNING, crew=job.crew)
+    source = {"crewId": job.crew.id, "date": TOMORROW}
+    target = {"targetCrewId": (await create_crew(harness)).id, "targetDate": TOMORROW}
+
+    preview = read_body(await job.agent.get("/schedule/move-day", params=source | target))
+
+    assert [visit["hasOverlap"] for visit in preview["visits"]] == [True, True]
+
+
 async def test_overlapping_periods_off_are_merged(harness):
     agent, crew = await create_support_agent(harness), await create_crew(harness)
     read_body(await post_days_off(agent, crew, "2027-02-01", "2027-02-05"))

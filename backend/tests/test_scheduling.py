@@ -128,6 +128,23 @@ async def test_cancelling_returns_409_for_the_visit_of_a_request(harness):
     assert read_error(response) == (409, "invalid_state")
 
 
+async def test_released_visit_returns_to_the_queue_and_its_crew_is_told(harness):
+    job = await create_started_job(harness)
+
+    read_body(await job.agent.post(f"/visits/{job.visit_id}/release"))
+
+    assert await list_queue_kinds(job.agent) == ["abandoned_visit"]
+    assert harness.list_push_titles(job.crew)[-1] == "Job removed: Villa Azahar"
+
+
+async def test_release_returns_409_before_work_has_started(harness):
+    job = await create_scheduled_job(harness)
+
+    response = await job.agent.post(f"/visits/{job.visit_id}/release")
+
+    assert read_error(response) == (409, "invalid_state")
+
+
 async def test_day_move_reassigns_the_unstarted_visits_of_that_spanish_day(harness):
     started_job = await create_started_job(harness)
     crew, substitute = started_job.crew, await create_crew(harness, "Carmen Soto")

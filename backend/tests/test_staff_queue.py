@@ -20,6 +20,7 @@ from tests.support.jobs import (
     create_finished_job,
     create_quoted_job,
     create_scheduled_job,
+    create_started_job,
     create_submitted_job,
 )
 from tests.support.plans import create_active_key_holding, create_key_holding
@@ -131,6 +132,15 @@ async def test_visit_of_yesterday_is_listed_as_overdue(harness):
     await harness.advance_time(days=2)
 
     assert await list_queue_kinds(job.agent) == ["overdue_visit"]
+
+
+@pytest.mark.parametrize(("day_count", "expected_kinds"), [(2, []), (4, ["stalled_visit"])])
+async def test_unfinished_visit_is_listed_after_3_days(harness, day_count, expected_kinds):
+    job = await create_started_job(harness)
+
+    await harness.advance_time(days=day_count)
+
+    assert await list_queue_kinds(job.agent) == expected_kinds
 
 
 async def test_leak_alert_is_listed_until_it_is_dismissed(harness):

@@ -54,3 +54,11 @@ async def cancel_plan_visit(
 ) -> VisitDetail:
     await run_once(lambda: scheduling.cancel_plan_visit(context, agent, visit_id))
     return await get_visit_detail(context, agent, visit_id)
+
+
+@router.post("/visits/{visit_id}/release")
+async def release_visit(
+    context: RequestContext, agent: Support, run_once: RunOnce, visit_id: UUID
+) -> VisitDetail:
+    await run_once(lambda: scheduling.release_visit(context, agent, visit_id))
+    return await get_visit_detail(context, agent, visit_id)

@@ -29,6 +29,7 @@ class QueueItemKind(StrEnum):
     DAY_OFF_VISIT = "day_off_visit"
     FLAGGED_CHECK_IN = "flagged_check_in"
     OVERDUE_VISIT = "overdue_visit"
+    STALLED_VISIT = "stalled_visit"
     KEY_RECEIPT = "key_receipt"
     KEY_RETURN = "key_return"
     FAILED_PAYMENT = "failed_payment"

@@ -184,6 +184,8 @@ async def preview_day_move(context: Context, form: DayMoveInput) -> DayMovePrevi
     visits = [visit for visit in source.list_visits(form.crew_id, form.date) if visit.is_movable]
     for visit in visits:
         visit.scheduled_at = replace_business_date(visit.scheduled_at, form.target_date)
+    target.visits_by_crew[form.target_crew_id].extend(visits)
+    for visit in visits:
         overlaps = target.list_overlaps(form.target_crew_id, visit.scheduled_at, visit.id)
         visit.has_overlap = bool(overlaps)
     is_day_off = target.is_day_off(form.target_crew_id, form.target_date)

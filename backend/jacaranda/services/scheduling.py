@@ -243,6 +243,20 @@ def return_visit_to_queue(context: Context, visit: Visit, request: ServiceReques
     notify_visit_owner(context, visit, notifications.VISIT_POSTPONED)
 
 
+def is_releasable(visit: Visit) -> bool:
+    return visit.status in ACTIVE_VISIT_STATUSES and visit.started_at is not None
+
+
+async def release_visit(context: Context, agent: Actor, visit_id: UUID) -> UUID:
+    """End a started visit that its crew cannot finish, so that support books a follow-up."""
+    visit, request = await lock_visit(context, visit_id, build_visit_scope(agent))
+    if not is_releasable(visit):
+        raise build_state_error(visit, f"be released with started_at={visit.started_at}")
+    return_visit_to_queue(context, visit, request)
+    notify_visit_crew(context, visit, notifications.JOB_REMOVED)
+    return visit.id
+
+
 async def release_crew_visits(context: Context, crew_id: UUID) -> None:
     """Return every unfinished visit and plan of a departing crew member to the queue."""
     visit_ids = await context.session.scalars(

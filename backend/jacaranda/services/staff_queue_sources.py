@@ -1,7 +1,7 @@
 """The statement behind each kind of queue item. All select the columns of `QueueItem`."""
 
 from collections.abc import Callable
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any
 
 from sqlalchemy import (
@@ -37,6 +37,9 @@ from jacaranda.schemas.staff_queue import QueueItemKind as Kind
 from jacaranda.services.invoice_views import build_attention_condition
 from jacaranda.services.transactions import IS_UNBATCHED_DEBIT
 from jacaranda.services.visit_views import OVERDUE_GRACE_PERIOD
+
+# Spans a pause over a weekend.
+MAX_STALLED_PERIOD = timedelta(days=3)
 
 ItemSelect = Select[*tuple[Any, ...]]
 SourceBuilder = Callable[[ColumnElement[datetime]], list[ItemSelect]]
@@ -157,6 +160,10 @@ def _select_review_items(now: ColumnElement[datetime]) -> list[ItemSelect]:
             Visit.status.in_(UPCOMING_VISIT_STATUSES),
             Visit.scheduled_at < now - OVERDUE_GRACE_PERIOD,
             Visit.crew_id.is_not(None),
+        ),
+        _select_visits(Kind.STALLED_VISIT, Visit.id, Visit.status_changed_at).where(
+            Visit.status.in_((VisitStatus.ON_SITE, VisitStatus.PAUSED)),
+            Visit.status_changed_at < now - MAX_STALLED_PERIOD,
         ),
     ]
 

@@ -16,6 +16,7 @@ RULES = {
     "retry_delivery": Rule(SUPPORT, build_unknown_record_call),
     "triage_request": Rule(SUPPORT),
     "cancel_plan_visit": Rule(SUPPORT),
+    "release_visit": Rule(SUPPORT),
     "get_schedule": Rule(SUPPORT),
     "suggest_crews": Rule(SUPPORT),
     "preview_day_move": Rule(SUPPORT),

@@ -45,6 +45,13 @@ export function useCancelPlanVisitMutation(visitId) {
   });
 }
 
+export function useReleaseVisitMutation(visitId) {
+  return useApiMutation({
+    sendData: (api) => scheduleService.releaseVisit(api, visitId),
+    resources: ['visits', 'requests'],
+  });
+}
+
 export function useDayMovePreviewQuery(form) {
   return useApiQuery({
     queryKey: scheduleKeys.getDayMovePreview(form),

@@ -18,7 +18,6 @@ export function useStaffQueueQuery(group) {
       'days-off',
       'key-holdings',
       'invoices',
-      'sepa-batches',
       'threads',
       'leak-alerts',
       'operator-settings',

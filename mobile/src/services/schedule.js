@@ -30,6 +30,10 @@ export function cancelPlanVisit(api, visitId) {
   return api.post(`/visits/${visitId}/cancel`);
 }
 
+export function releaseVisit(api, visitId) {
+  return api.post(`/visits/${visitId}/release`);
+}
+
 export function fetchDayMovePreview(api, params) {
   return api.get('/schedule/move-day', { params });
 }

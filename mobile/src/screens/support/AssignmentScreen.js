@@ -7,6 +7,7 @@ import { NoCrewState } from './schedule/NoCrewState';
 import { TimePicker } from './schedule/TimePicker';
 import { WeekStrip } from './schedule/WeekStrip';
 import { getVisitTitle } from '../../components/cards/VisitCard';
+import { OccupancyCard } from '../../components/care/OccupancyCard';
 import { AppText } from '../../components/common/AppText';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
@@ -129,6 +130,7 @@ function AssignmentForm({ navigation, mode, job }) {
           }
         </QueryView>
       </Section>
+      <OccupancyCard propertyId={job.property.id} />
     </Screen>
   );
 }

@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ChatButton } from './jobs/ChatButton';
 import { useCheckInFlagTitle } from './jobs/useCheckInFlagTitle';
 import { VisitCard } from '../../components/cards/VisitCard';
 import { VisitPhotos } from '../../components/cards/VisitEvidence';
+import { ChatButton } from '../../components/chat/ChatButton';
+import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
 import { Button } from '../../components/common/Button';
 import { Card, CardList } from '../../components/common/Card';
@@ -18,7 +19,6 @@ import { useDependencies } from '../../context/DependenciesContext';
 import { useFormatters } from '../../context/LocaleContext';
 import { useReviewCheckInMutation } from '../../queries/staffQueue';
 import { useVisitQuery } from '../../queries/visits';
-import { joinParts } from '../../utils/formatters';
 
 function CheckInFacts({ visit, adoptsPosition, onAdoptionChange }) {
   const { t } = useTranslation();
@@ -35,13 +35,17 @@ function CheckInFacts({ visit, adoptsPosition, onAdoptionChange }) {
         <ListRow
           leading={<Avatar name={visit.crewName ?? t('common.visit.crew')} />}
           title={formatDateTime(checkIn.at)}
-          subtitle={joinParts(
+          subtitle={
             checkIn.distanceM !== null &&
-              t('common.visit.distance', { distance: formatDistance(checkIn.distanceM) }),
-            checkIn.accuracyM !== null &&
-              t('support.checkIn.accuracy', { distance: formatDistance(checkIn.accuracyM) }),
+            t('common.visit.distance', { distance: formatDistance(checkIn.distanceM) })
+          }
+        >
+          {checkIn.accuracyM !== null && (
+            <AppText variant="caption">
+              {t('support.checkIn.accuracy', { distance: formatDistance(checkIn.accuracyM) })}
+            </AppText>
           )}
-        />
+        </ListRow>
         <ListRow
           icon="map"
           title={t('support.checkIn.openMap')}

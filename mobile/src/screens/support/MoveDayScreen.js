@@ -64,6 +64,15 @@ export function MoveDayScreen({ navigation, route }) {
             title={crewName}
             message={t('support.moveDay.message', { date: formatDate(date, 'full') })}
           />
+          {!isPast && (
+            <Card>
+              <SwitchRow
+                title={t('support.moveDay.markDayOff', { date: formatDate(date) })}
+                value={markDayOff}
+                onChange={setMarkDayOff}
+              />
+            </Card>
+          )}
           <Section title={t('support.assignment.who')}>
             <ChipGroup
               options={[
@@ -95,16 +104,6 @@ export function MoveDayScreen({ navigation, route }) {
             </CardList>
           ) : (
             <Banner message={t('errors.no_visits_to_move')} />
-          )}
-          {!isPast && (
-            <Card>
-              <SwitchRow
-                title={t('support.moveDay.markDayOff', { date: formatDate(date) })}
-                subtitle={crewName}
-                value={markDayOff}
-                onChange={setMarkDayOff}
-              />
-            </Card>
           )}
         </>
       )}

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChatButton } from './jobs/ChatButton';
 import { PriceItemPicker } from './quote/PriceItemPicker';
 import { QuoteLines } from './quote/QuoteLines';
 import { AmountRow } from '../../components/cards/QuoteCard';
 import { RequestCard } from '../../components/cards/RequestCard';
+import { ChatButton } from '../../components/chat/ChatButton';
 import { StatusChip } from '../../components/common/Badge';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChatButton } from './jobs/ChatButton';
 import { InvoiceRow } from './jobs/InvoiceRow';
 import { describeRequest, getRequestStep } from './jobs/jobState';
 import { NextStepButton } from './jobs/NextStepButton';
 import { RequestFacts } from './jobs/RequestFacts';
 import { VisitPanel } from './jobs/VisitPanel';
 import { QuoteCard } from '../../components/cards/QuoteCard';
+import { OccupancyCard } from '../../components/care/OccupancyCard';
+import { ChatButton } from '../../components/chat/ChatButton';
 import { Button } from '../../components/common/Button';
 import { CardList } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
@@ -75,6 +76,7 @@ export function StaffRequestScreen({ navigation, route }) {
             />
           )}
           <RequestFacts request={request} />
+          <OccupancyCard propertyId={request.propertyId} />
           {request.visits
             .map((visit, index) => (
               <Section

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChatButton } from './jobs/ChatButton';
 import { InvoiceRow } from './jobs/InvoiceRow';
 import { describeVisit, getVisitStep } from './jobs/jobState';
 import { NextStepButton } from './jobs/NextStepButton';
 import { VisitPanel } from './jobs/VisitPanel';
 import { getVisitTitle } from '../../components/cards/VisitCard';
+import { OccupancyCard } from '../../components/care/OccupancyCard';
+import { ChatButton } from '../../components/chat/ChatButton';
 import { Button } from '../../components/common/Button';
 import { CardList } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
@@ -71,6 +72,7 @@ export function StaffVisitScreen({ navigation, route }) {
               onPress={() => navigation.navigate('OwnerOverview', { ownerId: visit.ownerId })}
             />
           </CardList>
+          <OccupancyCard propertyId={visit.property.id} />
           <VisitPanel visit={visit} />
           {visit.invoice && <InvoiceRow invoice={visit.invoice} />}
           {visit.allowedActions.includes('cancel') && <CancelVisitButton visitId={visit.id} />}

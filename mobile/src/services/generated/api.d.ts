@@ -1832,6 +1832,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/visits/{visit_id}/release": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Release Visit */
+        post: operations["release_visit"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/search": {
         parameters: {
             query?: never;
@@ -4906,7 +4923,7 @@ export interface components {
          * QueueItemKind
          * @enum {string}
          */
-        QueueItemKind: "leak_alert" | "submitted_request" | "accepted_request" | "revision" | "abandoned_visit" | "unassigned_visit" | "day_off_visit" | "flagged_check_in" | "overdue_visit" | "key_receipt" | "key_return" | "failed_payment" | "unpaid_invoice" | "refund_due" | "unbatched_debits" | "unanswered_chat" | "stopped_delivery";
+        QueueItemKind: "leak_alert" | "submitted_request" | "accepted_request" | "revision" | "abandoned_visit" | "unassigned_visit" | "day_off_visit" | "flagged_check_in" | "overdue_visit" | "stalled_visit" | "key_receipt" | "key_return" | "failed_payment" | "unpaid_invoice" | "refund_due" | "unbatched_debits" | "unanswered_chat" | "stopped_delivery";
         /** QuotableItemResponse */
         QuotableItemResponse: {
             /**
@@ -11141,6 +11158,48 @@ export interface operations {
         };
     };
     cancel_plan_visit: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                visit_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VisitDetail"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Server Error */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    release_visit: {
         parameters: {
             query?: never;
             header?: {

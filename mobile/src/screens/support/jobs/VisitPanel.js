@@ -4,11 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { useCheckInFlagTitle } from './useCheckInFlagTitle';
 import { TrackingCard } from '../../../components/cards/TrackingCard';
 import { VisitEvidence } from '../../../components/cards/VisitEvidence';
+import { VisitReportCard } from '../../../components/care/VisitReportCard';
 import { VisitStatusChip } from '../../../components/common/Badge';
 import { Banner } from '../../../components/common/Banner';
+import { Button } from '../../../components/common/Button';
 import { DateTile } from '../../../components/common/DateTile';
 import { CardRow } from '../../../components/common/ListRow';
+import { useAction } from '../../../components/common/useAction';
 import { useFormatters } from '../../../context/LocaleContext';
+import { useReleaseVisitMutation } from '../../../queries/schedule';
+
+function ReleaseVisitButton({ visitId }) {
+  const { t } = useTranslation();
+  const action = useAction(useReleaseVisitMutation(visitId).mutateAsync, {
+    confirmation: {
+      title: t('support.visit.releaseTitle'),
+      message: t('support.visit.releaseMessage'),
+      confirmLabel: t('support.moveDay.toQueue'),
+      isDestructive: true,
+    },
+    hasHaptic: true,
+  });
+  return <Button variant="destructive" label={t('support.visit.release')} {...action} />;
+}
 
 /** A VisitDetail as support sees it: who goes when, and what they recorded. */
 export function VisitPanel({ visit }) {
@@ -35,6 +53,8 @@ export function VisitPanel({ visit }) {
       </CardRow>
       <TrackingCard visit={visit} />
       <VisitEvidence visit={visit} />
+      <VisitReportCard visit={visit} />
+      {visit.allowedActions.includes('release') && <ReleaseVisitButton visitId={visit.id} />}
     </>
   );
 }

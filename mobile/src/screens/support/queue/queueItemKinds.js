@@ -1,4 +1,5 @@
 const openAssignment = ({ visitId }) => ['Assignment', { visitId }];
+const openVisit = ({ visitId }) => ['StaffVisit', { visitId }];
 const openKeyHolding = ({ id }) => ['StaffKeyHolding', { keyHoldingId: id }];
 const openInvoice = ({ id }) => ['InvoiceDetail', { invoiceId: id }];
 
@@ -26,11 +27,8 @@ export const QUEUE_ITEM_KINDS = {
     badgeTone: 'error',
     getRoute: ({ visitId }) => ['CheckInReview', { visitId }],
   },
-  overdue_visit: {
-    action: 'review',
-    badgeTone: 'error',
-    getRoute: ({ visitId }) => ['StaffVisit', { visitId }],
-  },
+  overdue_visit: { action: 'review', badgeTone: 'error', getRoute: openVisit },
+  stalled_visit: { action: 'review', badgeTone: 'warning', getRoute: openVisit },
   key_receipt: { action: 'confirm', icon: 'key', getRoute: openKeyHolding },
   key_return: { action: 'confirm', icon: 'key', getRoute: openKeyHolding },
   failed_payment: { action: 'invoice', icon: 'card', tone: 'error', getRoute: openInvoice },
