@@ -9,7 +9,7 @@ export function useHomeQuery() {
   return useApiQuery({
     queryKey: homeKeys.all,
     fetchData: fetchHome,
-    dependsOn: ['properties', 'requests', 'visits', 'plans', 'key-holdings'],
+    dependsOn: ['properties', 'requests', 'visits', 'plans', 'key-holdings', 'leak-alerts'],
   });
 }
 

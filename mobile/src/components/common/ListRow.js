@@ -91,6 +91,7 @@ export function SwitchRow({ value, onChange, disabled, ...props }) {
       disabled={disabled}
       trackColor={{ true: colors.brand, false: colors.textSecondary }}
       thumbColor={colors.onBrand}
+      activeThumbColor={colors.onBrand}
     />
   );
   return <RowContent trailing={toggle} {...props} />;

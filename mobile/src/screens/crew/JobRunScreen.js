@@ -7,6 +7,7 @@ import { WorkRecord } from './jobRun/WorkRecord';
 import { GettingInCard } from '../../components/cards/GettingInCard';
 import { PositionSharingBanner } from '../../components/cards/PositionSharing';
 import { getVisitTitle } from '../../components/cards/VisitCard';
+import { CrewReportCard } from '../../components/care/CrewReportCard';
 import { ChatButton } from '../../components/chat/ChatButton';
 import { AppText } from '../../components/common/AppText';
 import { StatusChip } from '../../components/common/Badge';
@@ -93,6 +94,7 @@ export function JobRunScreen({ route }) {
           ))}
           <GettingInCard visit={visit} />
           <WorkRecord visit={visit} />
+          <CrewReportCard visit={visit} />
           <JobBrief visit={visit} />
           {isOpen && <AbandonButton visit={visit} />}
         </>

@@ -6,6 +6,7 @@ import { PropertyPager } from './home/PropertyPager';
 import { ServiceGrid } from './home/ServiceGrid';
 import { QueuedRequestCard } from './QueuedRequestCard';
 import { VisitCard } from '../../components/cards/VisitCard';
+import { HomeCareSection, HomeLeakBanners } from '../../components/care/HomeCareSection';
 import { NotificationBell } from '../../components/chat/NotificationBell';
 import { Button } from '../../components/common/Button';
 import { CardList } from '../../components/common/Card';
@@ -38,6 +39,7 @@ function HomeContent({ home, navigation }) {
 
   return (
     <>
+      <HomeLeakBanners home={home} />
       <PropertyPager
         properties={home.properties}
         onOpen={({ id }) => navigation.navigate('Vault', { propertyId: id })}
@@ -72,6 +74,7 @@ function HomeContent({ home, navigation }) {
           ))}
         </Section>
       )}
+      <HomeCareSection home={home} />
       <Section title={t('home.bookService')}>
         <ServiceGrid
           categories={home.catalogue.items}

@@ -10,6 +10,7 @@ import { VisitProgress } from './job/VisitProgress';
 import { ProfessionalCard } from '../../components/cards/ProfessionalCard';
 import { QuoteCard } from '../../components/cards/QuoteCard';
 import { VisitEvidence } from '../../components/cards/VisitEvidence';
+import { VisitReportCard } from '../../components/care/VisitReportCard';
 import { ChatButton } from '../../components/chat/ChatButton';
 import { AppText } from '../../components/common/AppText';
 import { StatusChip } from '../../components/common/Badge';
@@ -84,6 +85,7 @@ function RequestContent({ request, review, onReviewChange, navigation }) {
           title={t('requests.earlierVisit', { date: formatters.formatDate(visit.scheduledAt) })}
         >
           <VisitEvidence visit={visit} />
+          <VisitReportCard visit={visit} />
         </Section>
       ))}
       {!isQuoteLeading && quote && quote.status !== 'expired' && (

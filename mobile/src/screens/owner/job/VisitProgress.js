@@ -5,6 +5,7 @@ import { ReviewCard } from './Approval';
 import { ProfessionalCard } from '../../../components/cards/ProfessionalCard';
 import { TrackingCard } from '../../../components/cards/TrackingCard';
 import { VisitEvidence } from '../../../components/cards/VisitEvidence';
+import { VisitReportCard } from '../../../components/care/VisitReportCard';
 import { StatusChip } from '../../../components/common/Badge';
 import { CardRow } from '../../../components/common/ListRow';
 import { useFormatters } from '../../../context/LocaleContext';
@@ -34,6 +35,7 @@ export function VisitProgress({ visit, review, onReviewChange }) {
       {visit.invoice && <InvoiceRow invoice={visit.invoice} />}
       <TrackingCard visit={visit} />
       <VisitEvidence visit={visit} />
+      <VisitReportCard visit={visit} />
       {visit.allowedActions.includes('approve') && professional && (
         <ReviewCard name={professional.name} review={review} onChange={onReviewChange} />
       )}
