@@ -11,7 +11,15 @@ const RAW_KEY_PATTERN =
 function createAppDriver(page, server) {
   async function waitUntilSettled() {
     await expect(page.locator('[role=progressbar]:not([aria-valuenow]):visible')).toHaveCount(0);
-    await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+    // An image below the fold is loaded lazily.
+    await page.waitForFunction(() =>
+      [...document.images].every(
+        (image) =>
+          image.complete ||
+          !image.checkVisibility() ||
+          image.getBoundingClientRect().top > innerHeight,
+      ),
+    );
     await page.waitForTimeout(SETTLE_DELAY_MS);
   }
 

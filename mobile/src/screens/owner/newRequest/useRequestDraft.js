@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useDataLayer } from '../../../context/DataContext';
 import { useDependencies } from '../../../context/DependenciesContext';
 import { useDraft } from '../../../queries/drafts';
+import { useOperations } from '../../../queries/operations';
 import { useScanMutation } from '../../../queries/scan';
 import { buildCreateRequestOperation } from '../../../services/requests';
 
@@ -33,10 +34,10 @@ function convertToDraft({ id, body: { photoKeys: _, aiSuggested, ...fields }, at
 export function useRequestDraft({ operationId, ...presets } = {}) {
   const { drafts, queue } = useDataLayer();
   const { fileSystem, createId } = useDependencies();
-  const [initialDraft] = useState(() => {
-    const operation = queue.getOperations().find(({ id }) => id === operationId);
-    return operation ? convertToDraft(operation) : EMPTY_DRAFT;
-  });
+  const editedOperation = useOperations().find(({ id }) => id === operationId);
+  // It is set once, because the edited operation leaves the queue on submission.
+  const [initialDraft, setInitialDraft] = useState(operationId ? null : EMPTY_DRAFT);
+  if (!initialDraft && editedOperation) setInitialDraft(convertToDraft(editedOperation));
   const {
     draft: storedDraft,
     setDraft,
