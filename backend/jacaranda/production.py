@@ -1,5 +1,7 @@
 """The production entry: the application with its real gateways, configured by the environment."""
 
+import gc
+
 from starlette.types import ASGIApp
 
 from jacaranda.core.clock import SystemClock
@@ -29,5 +31,9 @@ def create_production_app() -> ASGIApp:
     """Called once in each worker process."""
     configure_logging(ProcessSettings().log_level)
     settings = Settings()
+    app = create_app(settings, build_production_gateways(settings))
+    # A full collection would otherwise scan every imported object, and pause requests meanwhile.
+    gc.collect()
+    gc.freeze()
     # Outermost, so that the response to an unhandled exception is logged too.
-    return RequestLogMiddleware(create_app(settings, build_production_gateways(settings)))
+    return RequestLogMiddleware(app)

@@ -33,6 +33,8 @@ class SmtpMailSender:
 
     def __init__(self, smtp_url: AnyUrl, mail_from: NameEmail) -> None:
         self._url = smtp_url
+        # Loading the root certificates takes about 30 ms.
+        self._tls_context = ssl.create_default_context()
         self._mail_from = Address(mail_from.name, addr_spec=mail_from.email)
 
     async def send_email(self, email: Email) -> None:
@@ -46,7 +48,7 @@ class SmtpMailSender:
         await asyncio.to_thread(self._deliver_message, message)
 
     def _deliver_message(self, message: EmailMessage) -> None:
-        url, tls_context = self._url, ssl.create_default_context()
+        url, tls_context = self._url, self._tls_context
         host, port = url.host or "", url.port or 0
         with (
             smtplib.SMTP_SSL(host, port, timeout=SMTP_TIMEOUT_SECONDS, context=tls_context)
