@@ -7,7 +7,7 @@ export const OverlayContext = createContext(null);
  * - `askConfirmation({title, message, confirmLabel, cancelLabel?, isDestructive?})` gives a boolean.
  * - `capturePhoto({hint})` gives a LocalFile from the in-app camera, or null.
  * - `showPhotos(photos, index)` opens `{fileKey or uri, label}` photos full screen.
- * - `showPermissionNotice(permission)` explains a denied 'camera', 'photos' or 'location'.
+ * - `showPermissionNotice(permission)` explains a denied 'camera' or 'location'.
  * - `showToast(message)` and `showError(error)`.
  */
 export function useOverlays() {

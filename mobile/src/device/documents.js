@@ -6,6 +6,8 @@ import { shareAsync } from 'expo-sharing';
 import { ApiError } from '../services/apiError';
 
 const A4_POINTS = { width: 595, height: 842 };
+// iOS ignores the HTML's @page margins, and Android ignores these.
+const MARGIN_POINTS = { top: 45, right: 45, bottom: 45, left: 45 };
 
 function openCacheFile(name) {
   return new File(Paths.cache, name.replace(/[/\\:]/g, '_'));
@@ -30,7 +32,7 @@ export const documents = {
   },
   /** Returns the local URI of an A4 PDF. */
   async printHtmlToPdf(html, name) {
-    const { uri } = await printToFileAsync({ html, ...A4_POINTS });
+    const { uri } = await printToFileAsync({ html, ...A4_POINTS, margins: MARGIN_POINTS });
     const namedFile = openCacheFile(name);
     await new File(uri).move(namedFile, { overwrite: true });
     return namedFile.uri;

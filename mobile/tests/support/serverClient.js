@@ -46,8 +46,8 @@ function createServerClient(apiUrl) {
 
   /** `firstName` is that of a seeded login, such as 'karin', 'mateo' or 'ines'. */
   async function signIn(firstName) {
-    const logins = await anonymous.get('/dev/logins');
-    const { email, password } = logins.find((login) => login.email.startsWith(`${firstName}@`));
+    const [{ password }] = await anonymous.get('/dev/logins');
+    const email = `${firstName}@example.com`;
     return createActor(await anonymous.post('/auth/login', { email, password }));
   }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { useApi } from '../../context/DataContext';
 import { useOverlays } from '../../context/OverlayContext';
@@ -38,9 +39,9 @@ export function PhotoCell({ columnCount = 3, aspectRatio = 1, children }) {
 
 /**
  * `photos` are `{fileKey or uri, label?, detail?}`, and open full screen with both texts.
- * `renderOverlay(photo, index)` adds a control on top of a photo.
+ * With `onRemove(photo)`, each has a remove button.
  */
-export function PhotoGrid({ photos, columnCount, aspectRatio, renderOverlay, children }) {
+export function PhotoGrid({ photos, columnCount, aspectRatio, onRemove, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { showPhotos } = useOverlays();
@@ -62,7 +63,17 @@ export function PhotoGrid({ photos, columnCount, aspectRatio, renderOverlay, chi
               </View>
             )}
           </Touchable>
-          {renderOverlay?.(photo, index)}
+          {onRemove && (
+            <Touchable
+              aria-label={t('common.removePhoto', { number: index + 1 })}
+              style={styles.removeTarget}
+              onPress={() => onRemove(photo)}
+            >
+              <View style={styles.removeMark}>
+                <Icon name="close" color="onBrand" size={SIZES.smallIcon} />
+              </View>
+            </Touchable>
+          )}
         </PhotoCell>
       ))}
       {children}
@@ -75,6 +86,16 @@ const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { padding: SPACING.xs },
   fill: { flex: 1 },
+  removeTarget: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    alignItems: 'flex-end',
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    padding: 6,
+  },
+  removeMark: { padding: 6, borderRadius: RADII.pill, backgroundColor: colors.photoLabel },
   label: {
     position: 'absolute',
     left: 6,

@@ -8,7 +8,7 @@ import { calculateOffsetMeters, CHECK_IN_RADIUS_METERS } from '../../utils/geogr
 
 const PLOT_RADIUS = 78;
 const GRID_OFFSETS = Array.from({ length: 15 }, (_, index) => (index - 7) * 40);
-const SCALE_BAR_LENGTH = 80;
+const SCALE_BAR_LENGTH = PLOT_RADIUS;
 
 /** The property, its check-in circle and the crew, to scale with north up, without map tiles. */
 export function KeylessMap({ property, crew, style }) {

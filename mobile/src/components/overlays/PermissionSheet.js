@@ -6,8 +6,6 @@ import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { BlossomBadge } from '../illustrations/BlossomBadge';
 
-const ICONS = { camera: 'camera', photos: 'images', location: 'location' };
-
 export function PermissionSheet({ permission, onClose }) {
   const { t } = useTranslation();
   const { system } = useDependencies();
@@ -17,7 +15,7 @@ export function PermissionSheet({ permission, onClose }) {
   }
   return (
     <Sheet title={t(`common.permissions.${permission}.title`)} onClose={() => onClose()}>
-      <BlossomBadge icon={ICONS[permission]} />
+      <BlossomBadge icon={permission} />
       <AppText color="textSecondary" align="center">
         {t(`common.permissions.${permission}.reason`)}
       </AppText>

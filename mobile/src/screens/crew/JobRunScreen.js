@@ -92,10 +92,11 @@ export function JobRunScreen({ route }) {
           {[visit.previousRevisionReason, visit.revisionReason].filter(Boolean).map((reason) => (
             <Banner key={reason} icon="refresh" message={t('crew.revisionReason', { reason })} />
           ))}
+          {!visit.checkIn && <JobBrief visit={visit} />}
           <GettingInCard visit={visit} />
           <WorkRecord visit={visit} />
           <CrewReportCard visit={visit} />
-          <JobBrief visit={visit} />
+          {visit.checkIn && <JobBrief visit={visit} />}
           {isOpen && <AbandonButton visit={visit} />}
         </>
       )}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AddPhotoCell } from '../../../components/common/AddPhotoCell';
 import { Chip } from '../../../components/common/Chips';
@@ -9,7 +8,6 @@ import { Headline } from '../../../components/common/Section';
 import { useAction } from '../../../components/common/useAction';
 import { Field, Input } from '../../../components/forms/Input';
 import { findRuleViolation } from '../../../components/forms/validation';
-import { MediaButton } from '../../../components/overlays/MediaOverlay';
 import { useDependencies } from '../../../context/DependenciesContext';
 import { useOverlays } from '../../../context/OverlayContext';
 import { getInputRules } from '../../../services/apiRules';
@@ -37,18 +35,6 @@ export function ProblemStep({ draft, property, properties, errors, onOpenStep })
     draft.addPhotos(await photoLibrary.pickPhotos(remainingCount)),
   );
 
-  function renderRemoveButton(photo, index) {
-    return (
-      <Row style={styles.remove}>
-        <MediaButton
-          icon="close"
-          label={t('newRequest.removePhoto', { number: index + 1 })}
-          onPress={() => draft.removePhoto(photo)}
-        />
-      </Row>
-    );
-  }
-
   return (
     <>
       <Headline
@@ -69,7 +55,7 @@ export function ProblemStep({ draft, property, properties, errors, onOpenStep })
         label={t('newRequest.photos', { number: draft.photos.length, max: MAX_PHOTO_COUNT })}
         errorMessage={errors.photos}
       >
-        <PhotoGrid photos={draft.photos} renderOverlay={renderRemoveButton}>
+        <PhotoGrid photos={draft.photos} onRemove={draft.removePhoto}>
           {remainingCount > 0 && (
             <>
               <AddPhotoCell label={t('newRequest.takePhoto')} onPress={capturing.onPress} />
@@ -94,5 +80,3 @@ export function ProblemStep({ draft, property, properties, errors, onOpenStep })
     </>
   );
 }
-
-const styles = StyleSheet.create({ remove: { position: 'absolute', top: 0, right: 0 } });

@@ -52,8 +52,11 @@ export function LocationFields({ form }) {
         form={form}
         name="coordinates"
         label={t('properties.location.label')}
-        hint={MapView.canPickPosition && t('properties.location.pinHint')}
-        placeholder="36.5957, -4.6373"
+        hint={t(
+          MapView.canPickPosition
+            ? 'properties.location.pinHint'
+            : 'properties.location.unreadable',
+        )}
         autoCapitalize="none"
         autoCorrect={false}
         validate={validateCoordinates}
