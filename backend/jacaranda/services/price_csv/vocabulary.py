@@ -48,9 +48,10 @@ CATEGORIES = _index_synonyms(
         Category.POOL: "piscina, schwimmbad, zwembad, piscine",
         Category.GARDEN: "gardening, jardin, jardineria, garten, tuin, tradgard",
         Category.CLEANING: "limpieza, reinigung, schoonmaak, stadning, menage, nettoyage",
-        Category.HANDYMAN: "arreglos, manitas, reparaciones, handwerker, reparaturen, "
-        "klussen, klusjesman, hantverkare, bricolage",
-        Category.INSPECTION: "inspeccion, revision, inspektion, inspectie, besiktning",
+        Category.HANDYMAN: "arreglos, manitas, reparaciones, handwerk, handwerker, reparaturen, "
+        "klussen, klusjes, klusjesman, hantverk, hantverkare, bricolage",
+        Category.INSPECTION: "inspeccion, revision, inspektion, kontrolle, inspectie, besiktning, "
+        "tillsyn",
         Category.OTHER: "otro, otros, sonstiges, overig, ovrigt, autre",
     }
 )
