@@ -1,11 +1,11 @@
 """The record of a period's visits, which an owner hands to the insurer."""
 
-import asyncio
 from datetime import date, timedelta
 from uuid import UUID
 
 from jacaranda.core.clock import get_business_day_start
 from jacaranda.core.errors import InvalidInputError
+from jacaranda.core.rendering import run_rendering
 from jacaranda.models.users import User
 from jacaranda.models.visits import Visit
 from jacaranda.schemas.visit_evidence import PhotoResponse
@@ -80,4 +80,4 @@ async def create_visit_record_pdf(
         file_key: await storage.read_object(get_storage_path(file_key, thumbnail=True))
         for file_key in {photo.file_key for visit in record.visits for photo in visit.photos}
     }
-    return await asyncio.to_thread(render_visit_record, record, thumbnails)
+    return await run_rendering(render_visit_record, record, thumbnails)
