@@ -57,11 +57,11 @@ test('home care with nothing entered', async ({ app, server }) => {
   await app.captureScreen('care-readings-empty');
 });
 
-test('a leak alert', async ({ app, server }) => {
+test('a leak alert', async ({ app, page, server }) => {
   await app.openApp(await server.signIn('oliver'));
   await app.expectText('Possible leak');
   await app.captureScreen('care-home-leak');
-  await app.pressControl('Possible leak');
+  await page.getByText('Possible leak').click();
   await app.captureScreen('care-leak-owner');
   await app.openApp(await server.signIn('ines'));
   await app.pressControl(/leak.*El Olivar/i);

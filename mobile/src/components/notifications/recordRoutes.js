@@ -2,6 +2,7 @@
 const SHARED_ROUTES = {
   threads: ['Thread', 'threadId'],
   invoices: ['InvoiceDetail', 'invoiceId'],
+  'leak-alerts': ['LeakAlert', 'alertId'],
 };
 const ROUTES_BY_ROLE = {
   owner: {

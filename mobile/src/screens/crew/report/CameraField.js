@@ -1,9 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AddPhotoCell } from '../../../components/common/AddPhotoCell';
-import { IconButton } from '../../../components/common/Button';
 import { PhotoGrid } from '../../../components/common/Photo';
 import { Field } from '../../../components/forms/Input';
 import { useOverlays } from '../../../context/OverlayContext';
@@ -27,14 +25,7 @@ export function CameraField({ form, label, maxCount }) {
     <Field label={label} errorMessage={fieldState.error?.message}>
       <PhotoGrid
         photos={field.value}
-        renderOverlay={(photo, index) => (
-          <IconButton
-            icon="close"
-            label={`${t('common.remove')}: ${t('common.photoNumber', { number: index + 1 })}`}
-            style={styles.remove}
-            onPress={() => field.onChange(field.value.filter((other) => other !== photo))}
-          />
-        )}
+        onRemove={(photo) => field.onChange(field.value.filter((other) => other !== photo))}
       >
         {field.value.length < maxCount && (
           <AddPhotoCell label={t('care.addPhoto')} onPress={addPhoto} />
@@ -43,5 +34,3 @@ export function CameraField({ form, label, maxCount }) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ remove: { position: 'absolute', top: 0, right: 0 } });
