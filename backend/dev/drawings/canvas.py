@@ -15,7 +15,7 @@ Box = tuple[float, float, float, float]
 Point = tuple[float, float]
 
 
-def _scale(values: Sequence[float]) -> list[float]:
+def _scale_coordinates(values: Sequence[float]) -> list[float]:
     return [value * SUPERSAMPLING_SCALE for value in values]
 
 
@@ -29,21 +29,25 @@ class Canvas:
         self.draw_box(colour, (0, top, WIDTH, bottom))
 
     def draw_box(self, colour: str, box: Box, radius: float = 0) -> None:
-        self._draw.rounded_rectangle(_scale(box), radius * SUPERSAMPLING_SCALE, colour)
+        self._draw.rounded_rectangle(_scale_coordinates(box), radius * SUPERSAMPLING_SCALE, colour)
 
     def draw_ellipse(self, colour: str, centre: Point, radius_x: float, radius_y: float) -> None:
         x, y = centre
-        self._draw.ellipse(_scale((x - radius_x, y - radius_y, x + radius_x, y + radius_y)), colour)
+        self._draw.ellipse(
+            _scale_coordinates((x - radius_x, y - radius_y, x + radius_x, y + radius_y)), colour
+        )
 
     def draw_circle(self, colour: str, centre: Point, radius: float) -> None:
         self.draw_ellipse(colour, centre, radius, radius)
 
     def draw_polygon(self, colour: str, *points: Point) -> None:
-        self._draw.polygon(_scale([value for point in points for value in point]), colour)
+        self._draw.polygon(
+            _scale_coordinates([value for point in points for value in point]), colour
+        )
 
     def draw_line(self, colour: str, width: float, *points: Point) -> None:
         """Draw a polyline with round joints and caps."""
-        coordinates = _scale([value for point in points for value in point])
+        coordinates = _scale_coordinates([value for point in points for value in point])
         self._draw.line(coordinates, colour, round(width * SUPERSAMPLING_SCALE))
         for point in points:
             self.draw_circle(colour, point, width / 2 - 0.15)

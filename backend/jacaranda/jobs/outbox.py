@@ -97,6 +97,10 @@ async def dispatch_outbox(runtime: Runtime, ids: Sequence[UUID] | None = None) -
         return
     pending_ids = list(ids)
     runtime = replace(runtime, committed_message_ids=pending_ids)
-    while pending_ids:
-        if message := await _claim_message(runtime, pending_ids.pop(0)):
-            await _deliver_message(runtime, message)
+    try:
+        while pending_ids:
+            if message := await _claim_message(runtime, pending_ids.pop(0)):
+                await _deliver_message(runtime, message)
+    except Exception:
+        # The response is already sent, and an exception would close its connection.
+        logger.exception("outbox dispatch stopped; the scheduler retries ids=%s", ids)

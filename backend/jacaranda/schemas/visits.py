@@ -22,6 +22,7 @@ class VisitAction(StrEnum):
     BOOK_FOLLOW_UP = "book_follow_up"
     REVIEW_CHECK_IN = "review_check_in"
     CANCEL = "cancel"
+    RELEASE = "release"
 
 
 class AssignmentInput(ApiModel):

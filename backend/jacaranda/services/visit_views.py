@@ -35,7 +35,7 @@ from jacaranda.schemas.base import Page, get_record_fields
 from jacaranda.schemas.visits import VisitAction, VisitDetail, VisitRequestSummary, VisitSummary
 from jacaranda.services.approvals import is_revisable
 from jacaranda.services.context import Actor, Context
-from jacaranda.services.scheduling import is_reassignable, is_visit_cancellable
+from jacaranda.services.scheduling import is_reassignable, is_releasable, is_visit_cancellable
 from jacaranda.services.scopes import Scope, build_visit_scope
 
 OVERDUE_GRACE_PERIOD = timedelta(hours=2)
@@ -142,6 +142,7 @@ def _list_allowed_actions(
         },
         Role.SUPPORT: {
             VisitAction.REASSIGN: is_reassignable(visit),
+            VisitAction.RELEASE: is_releasable(visit),
             VisitAction.CANCEL: is_visit_cancellable(visit),
             VisitAction.BOOK_FOLLOW_UP: visit.needs_follow_up,
             VisitAction.REVIEW_CHECK_IN: bool(

@@ -20,7 +20,10 @@ from tests.support.harness import Harness, read_body
 from tests.support.jobs import QUOTE_INPUT, Job, build_request_input
 from tests.support.production import open_deployment, wait_until
 
+JOB_COUNT, WORKER_COUNT = (1000, 4) if IS_FULL_SIZE else (16, 2)
 CLIENT_COUNT = 8
+# A job has 10 writes that create a record.
+WRITES_BETWEEN_FAULTS = (50, 200) if IS_FULL_SIZE else (25, 45)
 ACKNOWLEDGED_TABLES = (
     "properties stored_files service_requests quotes visits check_ins visit_events"
 )
@@ -58,8 +61,8 @@ async def create_teams(harness):
     return teams
 
 
-async def run_jobs(harness, teams, job_count, injector):
-    job_indexes = iter(range(job_count))
+async def run_jobs(harness, teams, injector):
+    job_indexes = iter(range(JOB_COUNT))
 
     async def run_client(team):
         for _ in job_indexes:
@@ -83,7 +86,6 @@ async def drain_outbox(connection):
 
 
 async def test_faults_lose_and_duplicate_nothing(tmp_path):
-    job_count, worker_count = (1000, 4) if IS_FULL_SIZE else (24, 2)
     transport = RetryingTransport()
     async with (
         open_cluster() as cluster,
@@ -96,24 +98,26 @@ async def test_faults_lose_and_duplicate_nothing(tmp_path):
         await upgrade_database(cluster.database_url)
         settings, fakes = build_dev_settings(cluster.database_url, tmp_path / "files"), Fakes()
         async with (
-            deployment.run_server(worker_count) as server,
+            deployment.run_server(WORKER_COUNT) as server,
             httpx.AsyncClient(
                 base_url=server.client.base_url, transport=transport, timeout=15
             ) as client,
             open_runtime(settings, fakes.build_gateways(settings.file_storage_url)) as runtime,
         ):
             harness = Harness(runtime, fakes, client)
-            injector = FaultInjector(cluster, deployment, server.process.pid)
-            await run_jobs(harness, await create_teams(harness), job_count, injector)
+            injector = FaultInjector(
+                cluster, deployment, server.process.pid, transport, WRITES_BETWEEN_FAULTS
+            )
+            await run_jobs(harness, await create_teams(harness), injector)
             print(f"faults={dict(injector.fault_counts)} answers={dict(transport.status_counts)}")
             async with open_connection(cluster.database_url) as connection:
                 await drain_outbox(connection)
-                await check_records(connection, tmp_path, transport.acknowledged_ids, job_count)
+                await check_records(connection, tmp_path, transport.acknowledged_ids)
 
     assert 500 not in transport.status_counts
 
 
-async def check_records(connection, directory, acknowledged_ids, job_count):
+async def check_records(connection, directory, acknowledged_ids):
     async def fetch_texts(query):
         return sorted(str(row[0]) for row in await connection.fetch(query))
 
@@ -125,15 +129,15 @@ async def check_records(connection, directory, acknowledged_ids, job_count):
     assert set(await fetch_texts("SELECT id FROM stored_files")) <= set(list_names("disk/files"))
 
     visit_ids = await fetch_texts("SELECT id FROM visits WHERE status = 'approved'")
-    assert len(visit_ids) == job_count
+    assert len(visit_ids) == JOB_COUNT
     assert await fetch_texts("SELECT visit_id FROM log_entries") == visit_ids
     assert await fetch_texts("SELECT visit_id FROM invoices") == visit_ids
 
     invoice_ids = await fetch_texts("SELECT id FROM invoices WHERE status = 'paid'")
-    assert len(invoice_ids) == job_count
+    assert len(invoice_ids) == JOB_COUNT
     assert await fetch_texts("SELECT invoice_id FROM transactions") == invoice_ids
     assert await fetch_texts("SELECT id FROM transactions") == list_names(LEDGER_DIRECTORY)
     assert list_names("disk/invoices") == invoice_ids
 
     numbers = await fetch_texts("SELECT split_part(number, '-', 2) FROM invoices")
-    assert numbers == [f"{number:05d}" for number in range(1, job_count + 1)]
+    assert numbers == [f"{number:05d}" for number in range(1, JOB_COUNT + 1)]

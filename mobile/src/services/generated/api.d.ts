@@ -5730,7 +5730,7 @@ export interface components {
          * VisitAction
          * @enum {string}
          */
-        VisitAction: "approve" | "request_revision" | "reassign" | "book_follow_up" | "review_check_in" | "cancel";
+        VisitAction: "approve" | "request_revision" | "reassign" | "book_follow_up" | "review_check_in" | "cancel" | "release";
         /** VisitDetail */
         VisitDetail: {
             /**
