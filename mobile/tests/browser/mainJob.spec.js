@@ -1,29 +1,37 @@
 const { expect, test } = require('./fixtures');
+const { PASSWORD } = require('../support/serverClient');
 
 const DESCRIPTION = 'The pool pump hums and the water has turned green';
+const OWNER_EMAIL = 'astrid@example.com';
 
-async function signIn(app, name) {
+async function signInWithPassword(app, email) {
+  await app.openApp();
+  await app.pressControl('Sign in');
+  await app.fillField('Email', email);
+  await app.fillField('Password', PASSWORD);
+  await app.pressControl('Sign in');
+}
+
+async function signInAsSupport(app) {
   await app.openApp();
   await app.pressControl('Sign in');
   await app.pressControl('Test logins');
-  await app.pressControl(name);
+  await app.pressControl('Inés Navarro');
 }
 
-test('the main job runs from sign-up to the invoice, in all three roles', async ({ app, page }) => {
-  async function returnAsOwner() {
-    await app.openApp();
-    await app.pressControl('Sign in');
-    await app.fillField('Email', 'astrid@example.com');
-    await app.fillField('Password', 'correct horse');
-    await app.pressControl('Sign in');
-  }
+test('the main job runs from sign-up to the invoice, in all three roles', async ({
+  app,
+  page,
+  server,
+}) => {
+  const { user: crew } = await server.createCrew();
 
   await test.step('the owner signs up and reports a problem', async () => {
     await app.openApp();
     await app.pressControl('Create account');
     await app.fillField('Full name', 'Astrid Berg');
-    await app.fillField('Email', 'astrid@example.com');
-    await app.fillField('Password', 'correct horse');
+    await app.fillField('Email', OWNER_EMAIL);
+    await app.fillField('Password', PASSWORD);
     await app.pressControl('Create account');
     await app.pressControl('Add a property');
     await app.fillField('Name', 'Casa Almendra');
@@ -42,7 +50,7 @@ test('the main job runs from sign-up to the invoice, in all three roles', async 
   });
 
   await test.step('support sends a quote', async () => {
-    await signIn(app, 'Inés Navarro');
+    await signInAsSupport(app);
     await app.pressControl(/^Quote/, 'radio');
     await app.pressControl(DESCRIPTION);
     await app.pressControl('Pump repair');
@@ -52,23 +60,23 @@ test('the main job runs from sign-up to the invoice, in all three roles', async 
   });
 
   await test.step('the owner accepts it', async () => {
-    await returnAsOwner();
+    await signInWithPassword(app, OWNER_EMAIL);
     await app.pressControl('Quote ready');
     await app.pressControl('Accept, €115.00 to pay');
     await app.expectText('We are booking your visit');
   });
 
   await test.step('support books a crew', async () => {
-    await signIn(app, 'Inés Navarro');
+    await signInAsSupport(app);
     await app.pressControl(/^Schedule/, 'radio');
     await app.pressControl(DESCRIPTION);
-    await app.pressControl('Mateo Ruiz', 'radio');
+    await app.pressControl(crew.name, 'radio');
     await app.pressControl(/^Book/);
     await expect(page.getByRole('tab', { name: 'Queue' })).toBeVisible();
   });
 
   await test.step('the crew does the work', async () => {
-    await signIn(app, 'Mateo Ruiz');
+    await signInWithPassword(app, crew.email);
     await app.pressControl(DESCRIPTION);
     await app.pressControl('On my way');
     await app.pressControl('Share during jobs');
@@ -85,7 +93,7 @@ test('the main job runs from sign-up to the invoice, in all three roles', async 
   });
 
   await test.step('the owner approves it', async () => {
-    await returnAsOwner();
+    await signInWithPassword(app, OWNER_EMAIL);
     await app.pressControl('Work to approve');
     await app.pressControl('Approve and pay €115.00');
   });

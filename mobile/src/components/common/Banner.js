@@ -36,7 +36,13 @@ export function Banner({
       {children}
     </Column>
   );
-  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+  return onPress ? (
+    <Touchable aria-label={message} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    content
+  );
 }
 
 /** Shows an ApiError in the user's words, or nothing when `error` is null. */
