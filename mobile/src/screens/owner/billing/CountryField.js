@@ -10,25 +10,17 @@ import { QueryView } from '../../../components/common/States';
 import { Field } from '../../../components/forms/Input';
 import { SearchInput } from '../../../components/forms/SearchInput';
 import { useCountriesQuery } from '../../../queries/paymentMethods';
+import { containsSearchText } from '../../../utils/search';
 
 // Listed before any search: where most owners on the Costa del Sol live.
 const COMMON_COUNTRY_CODES = 'BE CH DE DK ES FI FR GB IE NL NO SE'.split(' ');
 const MAX_MATCH_COUNT = 12;
 
-function normalizeName(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 function CountryChoices({ countries, value, onChange }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const matches = countries.filter(({ code, name }) =>
-    search
-      ? normalizeName(name).includes(normalizeName(search))
-      : COMMON_COUNTRY_CODES.includes(code),
+    search ? containsSearchText(name, search) : COMMON_COUNTRY_CODES.includes(code),
   );
   const options = matches
     .slice(0, MAX_MATCH_COUNT)

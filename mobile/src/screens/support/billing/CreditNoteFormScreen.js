@@ -7,6 +7,7 @@ import { Divider } from '../../../components/common/Layout';
 import { Screen } from '../../../components/common/Screen';
 import { Headline } from '../../../components/common/Section';
 import { TextField } from '../../../components/forms/Fields';
+import { AmountField } from '../../../components/forms/NumberFields';
 import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { useApiForm } from '../../../components/forms/useApiForm';
 import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
@@ -14,9 +15,7 @@ import { useFormatters } from '../../../context/LocaleContext';
 import { useOverlays } from '../../../context/OverlayContext';
 import { useInvoiceQuery, useIssueCreditNoteMutation } from '../../../queries/invoices';
 import { parseCents } from '../../../utils/amounts';
-
-// The field holds typed euros, to which the API's range in cents does not apply.
-const TYPED_AMOUNT_RULES = { minimum: undefined, maximum: undefined };
+import { formatCentsInput } from '../../../utils/numbers';
 
 function getEffect({ status, transactions }) {
   if (status !== 'paid') return 'deduction';
@@ -24,7 +23,7 @@ function getEffect({ status, transactions }) {
 }
 
 function CreditNoteFields({ form, invoice, amountCents }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { formatCents } = useFormatters();
   const { creditableCents } = invoice;
 
@@ -35,7 +34,7 @@ function CreditNoteFields({ form, invoice, amountCents }) {
   }
 
   function fillWholeAmount() {
-    const text = (creditableCents / 100).toFixed(2);
+    const text = formatCentsInput(creditableCents, i18n.language);
     form.setValue('amountCents', text, { shouldDirty: true, shouldValidate: true });
   }
 
@@ -45,12 +44,10 @@ function CreditNoteFields({ form, invoice, amountCents }) {
         title={t('billing.credit.headline', { number: invoice.number })}
         message={t(`billing.credit.effects.${getEffect(invoice)}`)}
       />
-      <TextField
+      <AmountField
         form={form}
         name="amountCents"
         label={t('billing.credit.amount')}
-        inputMode="decimal"
-        rules={TYPED_AMOUNT_RULES}
         validate={validateAmount}
         nextName="reason"
       />
