@@ -21,6 +21,9 @@ from jacaranda.core.settings import Settings
 from jacaranda.main import create_app
 from jacaranda.migrations.runner import upgrade_database
 
+# A test process that blocks while compiling must find its connection still open.
+KEEP_ALIVE_TIMEOUT_SECONDS = 300
+
 
 def create_dev_app(settings: Settings, fakes: Fakes) -> FastAPI:
     app = create_app(settings, fakes.build_gateways(settings.file_storage_url))
@@ -71,6 +74,7 @@ def run_dev_server(reset: bool = False) -> None:
         host=environment.host,
         port=environment.port,
         access_log=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
     )
 
 
