@@ -9,7 +9,7 @@ router = APIRouter(tags=["users"])
 
 @router.get("/me")
 async def get_profile(context: RequestContext, actor: AnyUser) -> UserResponse:
-    return await users.get_profile(context, actor)
+    return await users.get_committed_profile(context, actor)
 
 
 @router.patch("/me")

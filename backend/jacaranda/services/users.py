@@ -1,9 +1,27 @@
+from sqlalchemy import bindparam, select
+
+from jacaranda.core.database import CompiledStatement
+from jacaranda.core.errors import UnauthenticatedError
 from jacaranda.models.users import User
 from jacaranda.schemas.users import UserPatch, UserResponse
 from jacaranda.services.context import Actor, Context
 from jacaranda.services.events import publish_event
 
 CLEARABLE_FIELDS = {"phone", "billing_name", "billing_address", "tax_id"}
+
+_SELECT_PROFILE = CompiledStatement(
+    select(*(getattr(User, name) for name in UserResponse.model_fields)).where(
+        User.id == bindparam("user_id")
+    )
+)
+
+
+async def get_committed_profile(context: Context, actor: Actor) -> UserResponse:
+    """Faster than `get_profile`, but it does not see the changes of an open transaction."""
+    rows = await context.runtime.database.fetch_rows(_SELECT_PROFILE, user_id=actor.id)
+    if not rows:
+        raise UnauthenticatedError("not_signed_in", f"user_id={actor.id} has been deleted")
+    return UserResponse.model_validate(rows[0])
 
 
 async def get_profile(context: Context, actor: Actor) -> UserResponse:

@@ -1,9 +1,19 @@
 """Gives one owner a row in every table that can hold an owner's data."""
 
+from uuid import UUID
+
+from jacaranda.models.training_examples import TrainingExample
 from tests.support.billing import create_card, create_mandate
 from tests.support.builders import create_owner, upload_file
 from tests.support.chat import get_job_thread
 from tests.support.harness import read_body
+from tests.support.home_care import (
+    create_finding,
+    create_leak_alert,
+    create_stay,
+    fetch_report,
+    update_care_settings,
+)
 from tests.support.jobs import create_finished_job
 from tests.support.plans import create_active_key_holding, create_plan, save_access_notes
 from tests.support.privacy import create_export
@@ -29,6 +39,23 @@ async def _add_messages(job):
     read_body(await job.agent.post(f"{thread.path}/messages", {"fileKey": upload["fileKey"]}))
 
 
+async def _add_care_records(job):
+    check, _ = await create_leak_alert(job.harness, job)
+    await create_finding(check, note=f"{MARKER} cracked tile")
+    [first_item, *_] = (await fetch_report(check))["checklist"]
+    answers = {"answers": [{"item": first_item["item"], "result": "ok"}]}
+    read_body(await check.crew.post(f"/visits/{check.visit_id}/checklist-answers", answers))
+    await create_stay(job, "2027-07-01", "2027-07-14")
+    await update_care_settings(job, inspectionIntervalDays=30)
+
+
+async def _add_training_example(job):
+    async with job.harness.runtime.open_transaction() as context:
+        context.session.add(
+            TrainingExample(request_id=UUID(job.request_id), category="pool", urgency="low")
+        )
+
+
 async def _add_account_records(owner):
     read_body(await owner.post("/devices", {"token": f"{MARKER}-device"}, key="device"))
     read_body(await owner.post("/me/email-codes", key="code"))
@@ -48,5 +75,7 @@ async def create_owner_with_all_data(harness):
     read_body(await owner.post(f"/visits/{job.visit_id}/approve", verdict))
     await create_plan(harness, owner, job.property_id, startDate="2027-01-20")
     await create_active_key_holding(harness, owner=owner, property_id=job.property_id)
+    await _add_care_records(job)
+    await _add_training_example(job)
     await _add_account_records(owner)
     return owner

@@ -96,8 +96,8 @@ export function DetailsTab({ property, query, header }) {
           <ListRow
             icon="key"
             tone="warning"
-            title={t('vault.details.access')}
-            subtitle={t('vault.details.accessHint')}
+            title={t('keys.access.title')}
+            subtitle={t('keys.access.summary')}
             onPress={() => openScreen('PropertyAccess')}
           />
         </CardList>
