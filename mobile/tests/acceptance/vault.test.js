@@ -64,16 +64,18 @@ it('acceptance check 2: a new property with two appliances is listed, with an em
 });
 
 it('acceptance check 10: green and a date range list only the matching entries', async () => {
-  await renderVault([
+  const { owner, propertyId } = await renderVault([
     ['Green after', 'green', '2026-04-01'],
     ['Green on the last day', 'green', '2026-03-31'],
     ['Blue within', 'blue', '2026-03-20'],
     ['Orange within', 'orange', '2026-03-10'],
-    ['Green on the first day', 'green', '2026-03-01'],
     ['Green before', 'green', '2026-02-28'],
   ]);
   await pressControl('Logbook', 'radio');
   await screen.findByText('Orange within');
+  // Added after the logbook has loaded, so that the match has to come from the server.
+  const entry = { kind: 'installation', title: 'Green on the first day', date: '2026-03-01' };
+  await owner.post(`/properties/${propertyId}/log-entries`, entry);
 
   await pressControl('Green', 'checkbox');
   await pressControl('All dates');
@@ -81,8 +83,6 @@ it('acceptance check 10: green and a date range list only the matching entries',
   await chooseDate('To', '2026-03-31');
   await pressControl('Show entries');
 
-  // The cached matches show first, so this waits for the server's answer as well.
-  await act(() => server.advanceClock());
   await expectTitles(/^(Green|Blue|Orange) /, ['Green on the last day', 'Green on the first day']);
 });
 
@@ -119,6 +119,16 @@ it('sends a document that was added offline once the connection returns', async 
   expect((await owner.get(`/properties/${propertyId}/timeline`)).items).toMatchObject([
     { title: 'Försäkring nº 2.v1', document: { fileName: PDF_FILE.name } },
   ]);
+});
+
+it('signs out from Account', async () => {
+  const fakes = await renderApp(await server.createOwner());
+  await pressControl('Account', 'tab');
+
+  await pressControl('Sign out');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(fakes.secureStore.entries.size).toBe(0);
 });
 
 it('deletes the account and returns to Welcome', async () => {

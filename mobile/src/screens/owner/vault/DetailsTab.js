@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { PropertyCareCard } from '../../../components/care/CareStatus';
 import { Badge } from '../../../components/common/Badge';
 import { CardList } from '../../../components/common/Card';
 import { Row } from '../../../components/common/Layout';
@@ -86,6 +87,7 @@ export function DetailsTab({ property, query, header }) {
         </Section>
       )}
       <Section title={t('vault.details.home')}>
+        <PropertyCareCard propertyId={property.id} />
         <CardList>
           <ListRow
             icon="location"
