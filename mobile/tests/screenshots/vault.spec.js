@@ -1,4 +1,6 @@
-const { test } = require('../browser/fixtures');
+const path = require('node:path');
+
+const { expect, test } = require('../browser/fixtures');
 
 async function openSeededVault({ app, server }) {
   const owner = await server.signIn('karin');
@@ -40,6 +42,20 @@ test('the logbook', async ({ app, server }) => {
   await app.fillField('Search the logbook', 'chimney');
   await app.expectText('Nothing matches');
   await app.captureScreen('vault-logbook-no-match');
+});
+
+test('the printed logbook', async ({ app, server, page }, testInfo) => {
+  await openSeededVault({ app, server });
+  await app.pressControl('Logbook', 'radio');
+  const [printout] = await Promise.all([
+    page.waitForEvent('popup'),
+    app.pressControl('PDF export'),
+  ]);
+  await expect(printout.getByText('Válvula del baño replaced')).toBeVisible();
+  await printout.pdf({
+    path: path.join(testInfo.config.rootDir, '../screenshots/logbook.pdf'),
+    preferCSSPageSize: true,
+  });
 });
 
 test('adding to an empty vault', async ({ app, server, page }) => {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AdditionSheet } from './AdditionSheet';
 import { DetailsTab } from './DetailsTab';
@@ -21,6 +22,7 @@ export function VaultScreen({ navigation, route }) {
   const [tabName, setTabName] = useState('timeline');
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const [isAdding, setIsAdding] = useState(false);
+  const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   // All three load at once, so that every tab is cached for use without a connection.
   const queries = {
     timeline: useTimelineQuery(propertyId),
@@ -38,7 +40,8 @@ export function VaultScreen({ navigation, route }) {
   const Tab = TABS[tabName];
   const header = (
     <>
-      <VaultCover property={property} />
+      {/* Without the cover, search results fit above the keyboard. */}
+      {!isKeyboardOpen && <VaultCover property={property} />}
       <SegmentedControl
         options={Object.keys(TABS).map((value) => ({ value, label: t(`vault.tabs.${value}`) }))}
         value={tabName}
@@ -57,7 +60,11 @@ export function VaultScreen({ navigation, route }) {
           onPress={() => navigation.navigate('PropertyForm', { propertyId })}
         />
       }
-      footer={<Button icon="add" label={t('vault.add.title')} onPress={() => setIsAdding(true)} />}
+      footer={
+        !isKeyboardOpen && (
+          <Button icon="add" label={t('vault.add.title')} onPress={() => setIsAdding(true)} />
+        )
+      }
     >
       <Tab
         property={property}
