@@ -99,13 +99,10 @@ export function OperationCard({ operation: { body, status, progress, errorCode }
       subtitle={hasFailed ? getErrorMessage({ code: errorCode }) : formatDate(body.date, 'short')}
       onPress={() => navigation.navigate('Outbox')}
     >
-      {progress === undefined ? (
-        <Row>
-          <StatusChip kind="operation" status={status} />
-        </Row>
-      ) : (
-        <ProgressBar progress={progress} />
-      )}
+      <Row>
+        <StatusChip kind="operation" status={status} />
+      </Row>
+      {progress !== undefined && <ProgressBar progress={progress} />}
     </TimelineCard>
   );
 }
