@@ -9,6 +9,7 @@ from tests.support.billing import (
     IBAN,
     build_mandate_input,
     complete_card_page,
+    create_batch,
     create_batched_invoice,
     create_card,
     create_card_invoice,
@@ -16,7 +17,7 @@ from tests.support.billing import (
     create_mandate,
     list_methods,
 )
-from tests.support.builders import create_owner
+from tests.support.builders import PASSWORD, create_owner
 from tests.support.harness import read_body, read_error
 
 
@@ -167,3 +168,14 @@ async def test_countries_are_named_in_the_owners_language(harness):
     countries = read_body(await owner.get("/payment-methods/countries"))["items"]
 
     assert {"code": "SE", "name": "Schweden"} in countries
+
+
+async def test_deleted_owners_mandate_is_erased_once_its_debit_is_collected(harness):
+    invoice = await create_debit_invoice(harness)
+    deletion = {"confirmation": "DELETE", "password": PASSWORD}
+    read_body(await invoice.owner.post("/me/deletion", deletion))
+    batch = await create_batch(invoice.agent)
+
+    read_body(await invoice.agent.post(f"/sepa-batches/{batch['id']}/collect"))
+
+    assert (await invoice.fetch_state(), await harness.list_rows(SepaMandate)) == ("paid", [])

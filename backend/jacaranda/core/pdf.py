@@ -1,14 +1,18 @@
-"""The font, styles and page frame that every PDF shares. Rendering blocks, so use a thread."""
+"""The font, styles and page frame that every PDF shares.
+
+Render through `run_rendering`: its single thread also protects the font objects, which documents
+share and which are not thread-safe.
+"""
 
 import unicodedata
 from collections.abc import Sequence
 from importlib.resources import files
 from io import BytesIO
-from threading import Lock
 from typing import Any
 from xml.sax.saxutils import escape
 
 from anyascii import anyascii
+from reportlab import rl_config
 from reportlab.lib.colors import HexColor
 from reportlab.lib.enums import TA_RIGHT
 from reportlab.lib.pagesizes import A4
@@ -46,8 +50,8 @@ def _register_font(font_name: str) -> TTFont:
 REGULAR_FONT, BOLD_FONT = "Nunito-Medium", "Nunito-ExtraBold"
 _COVERED_CODE_POINTS = frozenset(_register_font(REGULAR_FONT).face.charToGlyph)
 _register_font(BOLD_FONT)
-# Font subsetting moves a read position that all documents share.
-_render_lock = Lock()
+# The pure-Python ASCII85 encoder would dominate the cost of embedding an image.
+rl_config.useA85 = 0
 
 BODY = ParagraphStyle(
     "body", fontName=REGULAR_FONT, fontSize=10, leading=14, textColor=TEXT_PRIMARY
@@ -131,6 +135,5 @@ def render_pdf(flowables: Sequence[Flowable], *, title: str, footer_text: str) -
         initialFontName=REGULAR_FONT,
         invariant=True,
     )
-    with _render_lock:
-        document.build(list(flowables))
+    document.build(list(flowables))
     return buffer.getvalue()

@@ -1,8 +1,8 @@
 """An invoice's PDF in file storage. It has no `StoredFile` row, so no erasure reaches it."""
 
-import asyncio
 from uuid import UUID
 
+from jacaranda.core.rendering import run_rendering
 from jacaranda.models.invoices import Invoice
 from jacaranda.services.context import Runtime
 from jacaranda.services.invoice_pdf import render_invoice_pdf
@@ -16,7 +16,7 @@ async def read_invoice_pdf(runtime: Runtime, invoice: Invoice) -> bytes:
     try:
         return await storage.read_object(invoice.pdf_key)
     except FileNotFoundError:
-        content = await asyncio.to_thread(render_invoice_pdf, invoice)
+        content = await run_rendering(render_invoice_pdf, invoice)
         await storage.write_object(invoice.pdf_key, content)
         return content
 
