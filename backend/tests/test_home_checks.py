@@ -15,6 +15,7 @@ from tests.support.home_care import (
     update_care_settings,
 )
 from tests.support.jobs import create_finished_job
+from tests.support.plans import create_plan
 
 
 async def create_checked_home(harness, interval_days=30):
@@ -170,3 +171,22 @@ async def test_changing_the_allowance_keeps_the_interval(harness):
     status = await update_care_settings(job, dailyAllowanceLitres=0)
 
     assert (status["dailyAllowanceLitres"], status["inspectionIntervalDays"]) == (0, 45)
+
+
+async def test_inspection_plan_that_starts_in_time_counts_as_booked(harness):
+    job = await create_checked_home(harness)
+    plan = {"type": "inspection", "frequency": "monthly", "startDate": "2027-02-10"}
+    await create_plan(harness, job.owner, job.property_id, **plan)
+
+    await harness.advance_time(days=23)
+
+    assert list_reminders(harness, job.owner) == []
+
+
+async def test_home_holds_the_care_status_and_the_price_of_a_check(harness):
+    job = await create_checked_home(harness)
+
+    home = read_body(await job.owner.get("/home"))
+
+    assert home["properties"][0]["care"] == await fetch_care_status(job)
+    assert home["homeCheckCents"] == HOME_CHECK_CENTS

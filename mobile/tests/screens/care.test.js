@@ -82,7 +82,9 @@ describe('Meter reading', () => {
 
     fireEvent(screen.getByLabelText('New meter'), 'valueChange', true);
 
-    await waitFor(() => expect(screen.queryByText(/lower than the last reading/)).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryAllByText(/lower than the last reading/).length).toBe(0),
+    );
   });
 });
 
