@@ -6,7 +6,7 @@ from enum import Enum, auto
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
-from sqlalchemy import ColumnElement, Row, and_, select, update
+from sqlalchemy import ColumnElement, Row, and_, bindparam, select, update
 
 from jacaranda.core import localization
 from jacaranda.core.localization import Locale, translate_text
@@ -19,6 +19,12 @@ from jacaranda.services.events import build_invalidation, publish_event
 from jacaranda.services.outbox import enqueue_side_effect
 
 PUSH_NOTIFICATION = "push_notification"
+
+_SELECT_DELIVERY = (
+    select(Notification, User)
+    .join(User)
+    .where(Notification.id == bindparam("notification_id"), User.is_active)
+)
 
 
 class EmailPolicy(Enum):
@@ -115,9 +121,10 @@ def is_push_muted(notification: Notification, user: User) -> bool:
 
 async def _load_delivery(runtime: Runtime, notification_id: UUID) -> Row[Notification, User] | None:
     """Return None when the notification was deleted or its user was deactivated."""
-    statement = select(Notification, User).join(User).where(Notification.id == notification_id)
     async with runtime.open_autocommit() as context:
-        return (await context.session.execute(statement.where(User.is_active))).first()
+        return (
+            await context.session.execute(_SELECT_DELIVERY, {"notification_id": notification_id})
+        ).first()
 
 
 async def push_notification(runtime: Runtime, notification_id: UUID) -> None:

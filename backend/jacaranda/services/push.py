@@ -1,7 +1,7 @@
 from textwrap import shorten
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Text, bindparam, func, select
 
 from jacaranda.core.database import Database
 from jacaranda.gateways.push import PushPayload
@@ -10,6 +10,8 @@ from jacaranda.services.events import encode_event
 
 # Keeps the event under the 8,000 bytes that NOTIFY accepts.
 MAX_TEXT_LENGTH = 600
+
+_PUBLISH_EVENT = select(func.pg_notify(EVENT_CHANNEL, bindparam("event", type_=Text)))
 
 
 class WebSocketPushService:
@@ -27,9 +29,8 @@ class WebSocketPushService:
             "resource": payload.resource,
             "resourceId": payload.resource_id,
         }
-        statement = select(func.pg_notify(EVENT_CHANNEL, encode_event(frame, [user_id])))
         async with self._database.create_autocommit_session() as session:
-            await session.execute(statement)
+            await session.execute(_PUBLISH_EVENT, {"event": encode_event(frame, [user_id])})
 
     async def close(self) -> None:
         await self._database.engine.dispose()

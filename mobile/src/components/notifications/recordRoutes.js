@@ -8,7 +8,7 @@ const ROUTES_BY_ROLE = {
   owner: {
     requests: ['RequestDetail', 'requestId'],
     visits: ['VisitDetail', 'visitId'],
-    'home-checks': ['HomeCare', 'propertyId'],
+    'home-checks': ['HomeCheck', 'propertyId'],
     plans: ['PlanDetail', 'planId'],
     'key-holdings': ['KeyHoldingDetail', 'keyHoldingId'],
   },
