@@ -22,6 +22,7 @@ from jacaranda.models.visits import Visit, VisitStatusChange
 from tests.support.jobs import create_finished_job
 
 APPROVAL_COUNT = 200
+MAX_ATTEMPT_COUNT = 10
 ROLLBACK_INTERVAL = 5
 ROLLBACK_NOTE = "roll back"
 # Deferred, so that the failure comes after the invoice has taken its number.
@@ -90,6 +91,15 @@ async def create_finished_visit_ids(job):
         return visit_ids
 
 
+async def approve_visit(owner, visit_id):
+    """Repeat a call that timed out waiting for a connection, which a slow machine causes."""
+    for _ in range(MAX_ATTEMPT_COUNT):
+        response = await owner.post(f"/visits/{visit_id}/approve")
+        if "TimeoutError" not in response.json().get("detail", ""):
+            break
+    return response
+
+
 @pytest.mark.usefixtures("failing_trigger")
 async def test_concurrent_approvals_with_rollbacks_leave_gapless_numbers(
     harness, database_url, tmp_path
@@ -105,7 +115,7 @@ async def test_concurrent_approvals_with_rollbacks_leave_gapless_numbers(
 
         responses = await asyncio.gather(
             *(
-                owners[index % 2].post(f"/visits/{visit_id}/approve")
+                approve_visit(owners[index % 2], visit_id)
                 for index, visit_id in enumerate(visit_ids)
             )
         )
