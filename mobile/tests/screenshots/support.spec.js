@@ -26,6 +26,14 @@ test('queue and quote', async ({ app, server }) => {
   await app.captureScreen('support-triage');
 });
 
+test('empty queue of a new operator', async ({ app, server, page }) => {
+  const missingSettings = ['taxId', 'calloutCents', 'iban'];
+  const json = { items: [], nextCursor: null, counts: [], totalCount: 0, missingSettings };
+  await page.route(/\/staff-queue/, (route) => route.fulfill({ json }));
+  await openAsSupport({ app, server });
+  await app.captureScreen('support-queue-empty');
+});
+
 test('assignment and check-in review', async ({ app, server }) => {
   await openAsSupport({ app, server });
   await app.pressControl(/^Schedule/, 'radio');

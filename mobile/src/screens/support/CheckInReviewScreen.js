@@ -28,6 +28,16 @@ function CheckInFacts({ visit, adoptsPosition, onAdoptionChange }) {
   const isLocated = property.lat !== null;
   return (
     <>
+      {!isLocated && (
+        <Card>
+          <SwitchRow
+            title={t('support.checkIn.adopt')}
+            subtitle={t('support.checkIn.adoptHint')}
+            value={adoptsPosition}
+            onChange={onAdoptionChange}
+          />
+        </Card>
+      )}
       <Card isFlush>
         <MapView property={isLocated ? property : undefined} crew={checkIn} style={styles.map} />
       </Card>
@@ -52,14 +62,6 @@ function CheckInFacts({ visit, adoptsPosition, onAdoptionChange }) {
           subtitle={t('support.checkIn.compare', { address: property.address })}
           onPress={() => system.openInMaps(checkIn)}
         />
-        {!isLocated && (
-          <SwitchRow
-            title={t('support.checkIn.adopt')}
-            subtitle={t('support.checkIn.adoptHint')}
-            value={adoptsPosition}
-            onChange={onAdoptionChange}
-          />
-        )}
       </CardList>
     </>
   );

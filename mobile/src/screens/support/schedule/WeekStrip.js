@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { DAYS_PER_WEEK, getWeekStart } from './weeks';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/Button';
 import { Column, Row } from '../../../components/common/Layout';
+import { useIsNarrow } from '../../../components/common/ListRow';
 import { Touchable } from '../../../components/common/Touchable';
 import { useFormatters } from '../../../context/LocaleContext';
 import { createThemedStyles } from '../../../context/ThemeContext';
-import { RADII, SIZES, SPACING } from '../../../styles/tokens';
+import { RADII, SPACING } from '../../../styles/tokens';
 import { addDays, getBusinessDate } from '../../../utils/dates';
 
 function DayButton({ date, isSelected, ...props }) {
@@ -39,6 +39,7 @@ export function WeekStrip({ value, minimumDate = '', hasDays = true, onChange })
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const isNarrow = useIsNarrow();
   const weekStart = getWeekStart(value);
   const dates = Array.from({ length: DAYS_PER_WEEK }, (_, offset) => addDays(weekStart, offset));
 
@@ -66,11 +67,7 @@ export function WeekStrip({ value, minimumDate = '', hasDays = true, onChange })
         />
       </Row>
       {hasDays && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.days}
-        >
+        <Row gap="none" role="radiogroup" style={isNarrow && styles.fullWidthDays}>
           {dates.map((date) => (
             <DayButton
               key={date}
@@ -80,18 +77,17 @@ export function WeekStrip({ value, minimumDate = '', hasDays = true, onChange })
               onPress={() => onChange(date)}
             />
           ))}
-        </ScrollView>
+        </Row>
       )}
     </Column>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  days: { flexGrow: 1 },
+  fullWidthDays: { marginHorizontal: -SPACING.card },
   day: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
-    minWidth: SIZES.touchTarget,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.photo,
   },
