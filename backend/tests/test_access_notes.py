@@ -7,6 +7,7 @@ from jacaranda.models.access import AccessEvent, AccessNotes
 from jacaranda.models.base import load_metadata
 from tests.support.builders import create_crew
 from tests.support.harness import read_body
+from tests.support.jobs import create_scheduled_job
 from tests.support.plans import (
     ACCESS_NOTES,
     create_job_with_access_notes,
@@ -98,6 +99,14 @@ async def test_log_has_one_receipt_for_each_version_of_the_notes(job):
     events = await list_access_events(job.owner, job.property_id)
 
     assert events == [("notes_received", "Mateo Ruiz")] * 2
+
+
+async def test_log_has_one_receipt_for_two_open_visits_of_one_crew(harness, job):
+    await create_scheduled_job(harness, owner=job.owner, property_id=job.property_id, crew=job.crew)
+
+    await list_readable_texts(job.crew, job)
+
+    assert len(await list_access_events(job.owner, job.property_id)) == 1
 
 
 async def test_notes_reach_no_table_log_notification_or_other_response(harness, caplog):

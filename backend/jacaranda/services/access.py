@@ -40,15 +40,15 @@ def _decrypt_notes(context: Context, notes: AccessNotes | None) -> str:
 
 
 async def _record_receipts(
-    context: Context, crew: Actor, notes_by_visit_id: dict[UUID, AccessNotes]
+    context: Context, crew: Actor, visit_ids_by_notes: dict[AccessNotes, UUID]
 ) -> None:
     """Log that `crew` received each version of the notes, once per visit."""
-    if not notes_by_visit_id:
+    if not visit_ids_by_notes:
         return
     receipt = {"type": AccessEventType.NOTES_RECEIVED, "user_id": crew.id, "at": context.now}
     rows = [
         receipt | {"property_id": notes.property_id, "visit_id": visit_id, "notes_id": notes.id}
-        for visit_id, notes in notes_by_visit_id.items()
+        for notes, visit_id in visit_ids_by_notes.items()
     ]
     await context.session.execute(insert(AccessEvent).on_conflict_do_nothing(), rows)
 
@@ -60,11 +60,15 @@ async def get_access_notes(
     if actor.role is Role.OWNER:
         await get_property(context, actor, property_id)
     else:
-        statement = select(Visit.id).filter_by(property_id=property_id)
+        statement = (
+            select(Visit.id)
+            .filter_by(property_id=property_id)
+            .order_by(Visit.scheduled_at, Visit.id)
+        )
         visit_id = await context.session.scalar(statement.where(build_access_scope(context, actor)))
         if visit_id is None:
             raise NotFoundError("Property", property_id)
-        await _record_receipts(context, actor, {visit_id: notes} if notes else {})
+        await _record_receipts(context, actor, {notes: visit_id} if notes else {})
     return AccessNotesResponse(
         text=_decrypt_notes(context, notes), updated_at=notes.updated_at if notes else None
     )
@@ -103,8 +107,9 @@ async def list_visit_access(context: Context, crew: Actor, page: PageQuery) -> P
     rows, next_cursor = await fetch_page(
         context.session, statement, page, [Visit.scheduled_at, Visit.id]
     )
+    # The rows are newest first, so a property with several visits is logged for its earliest.
     await _record_receipts(
-        context, crew, {row.visit_id: row.AccessNotes for row in rows if row.AccessNotes}
+        context, crew, {row.AccessNotes: row.visit_id for row in rows if row.AccessNotes}
     )
     items = [
         VisitAccess(
