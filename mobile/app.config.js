@@ -4,6 +4,6 @@ module.exports = ({ config }) => {
   return {
     ...config,
     plugins: [...config.plugins, ['react-native-maps', { androidGoogleMapsApiKey }]],
-    extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
+    extra: { ...config.extra, hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
   };
 };
