@@ -16,7 +16,7 @@ export default function App({ dependencies }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   if (!areFontsLoaded && !fontError) return null;
   return (
-    <AppProviders dependencies={dependencies}>
+    <AppProviders dependencies={dependencies} onCrash={SplashScreen.hide}>
       <RootNavigator onReady={SplashScreen.hide} />
     </AppProviders>
   );

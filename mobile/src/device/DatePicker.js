@@ -1,5 +1,9 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+
+import { Button } from '../components/common/Button';
 
 // The native pickers work in the phone's zone, so a calendar date goes in and out as local noon.
 function toLocalNoon(date) {
@@ -11,28 +15,47 @@ function toCalendarDate(localTime) {
   return parts.map((part) => String(part).padStart(2, '0')).join('-');
 }
 
-/** A calendar while it is mounted: inline on iOS, and a dialog on Android. */
-export function DatePicker({
-  value,
-  minimumDate,
-  maximumDate,
-  theme,
-  language,
-  onChange,
-  onDismiss,
-}) {
+function buildPickerOptions({ value, minimumDate, maximumDate }, onDate) {
+  return {
+    mode: 'date',
+    value: toLocalNoon(value),
+    minimumDate: toLocalNoon(minimumDate),
+    maximumDate: toLocalNoon(maximumDate),
+    onValueChange: (_, localTime) => onDate(toCalendarDate(localTime)),
+  };
+}
+
+/** iOS reports every turn of the month and year wheels, and no press on the selected day. */
+function InlineCalendar({ theme, language, onSelectionChange, onChange, ...dates }) {
+  const { t } = useTranslation();
   return (
-    <DateTimePicker
-      mode="date"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
-      value={toLocalNoon(value)}
-      minimumDate={toLocalNoon(minimumDate)}
-      maximumDate={toLocalNoon(maximumDate)}
-      locale={language}
-      themeVariant={theme.scheme}
-      accentColor={theme.colors.brand}
-      onValueChange={(_, localTime) => onChange(toCalendarDate(localTime))}
-      onDismiss={onDismiss}
-    />
+    <>
+      <DateTimePicker
+        {...buildPickerOptions(dates, onSelectionChange)}
+        display="inline"
+        locale={language}
+        themeVariant={theme.scheme}
+        accentColor={theme.colors.brandForeground}
+      />
+      <Button variant="tinted" label={t('common.done')} onPress={() => onChange(dates.value)} />
+    </>
   );
 }
+
+/** The library's component would reset the open dialog on each render with new callbacks. */
+function CalendarDialog({ onChange, onDismiss, ...dates }) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({ ...buildPickerOptions(dates, onChange), onDismiss }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
+}
+
+/**
+ * A calendar while it is mounted. `onChange` gets the confirmed date, and on iOS `onSelectionChange`
+ * gets each date that is selected before that.
+ */
+export const DatePicker = Platform.OS === 'ios' ? InlineCalendar : CalendarDialog;

@@ -38,6 +38,10 @@ export function NativeMap({ property, crew, onPickPosition, style }) {
     mapRef.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
   }, [latitude, longitude, latitudeDelta, longitudeDelta]);
 
+  function pickPosition({ nativeEvent: { coordinate } }) {
+    onPickPosition?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+  }
+
   return (
     <NativeMapView
       ref={mapRef}
@@ -49,9 +53,10 @@ export function NativeMap({ property, crew, onPickPosition, style }) {
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
-      onPress={({ nativeEvent: { coordinate } }) =>
-        onPickPosition?.({ lat: coordinate.latitude, lng: coordinate.longitude })
-      }
+      moveOnMarkerPress={false}
+      onPress={pickPosition}
+      // Google Maps reports a press on a labelled place through this event alone.
+      onPoiClick={pickPosition}
     >
       {property && (
         <>

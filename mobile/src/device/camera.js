@@ -14,6 +14,9 @@ async function convertToUploadJpeg({ uri, width, height }) {
   }
   const image = await context.renderAsync();
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // The bitmaps are native memory, which would otherwise wait for a garbage collection.
+  context.release();
+  image.release();
   return { uri: saved.uri, name: 'photo.jpg', mime: 'image/jpeg' };
 }
 
@@ -22,7 +25,15 @@ function CameraPreview({ ref, style, isTorchOn, onReady }) {
   useImperativeHandle(ref, () => ({
     takePhoto: async () => convertToUploadJpeg(await viewRef.current.takePictureAsync()),
   }));
-  return <CameraView ref={viewRef} style={style} enableTorch={isTorchOn} onCameraReady={onReady} />;
+  return (
+    <CameraView
+      ref={viewRef}
+      responsiveOrientationWhenOrientationLocked
+      style={style}
+      enableTorch={isTorchOn}
+      onCameraReady={onReady}
+    />
+  );
 }
 
 export const camera = {
@@ -38,6 +49,10 @@ export const photoLibrary = {
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,
     });
-    return Promise.all((assets ?? []).slice(0, maxCount).map(convertToUploadJpeg));
+    const photos = [];
+    // One at a time, as a decoded 48-megapixel photo takes about 200 MB.
+    for (const asset of (assets ?? []).slice(0, maxCount))
+      photos.push(await convertToUploadJpeg(asset));
+    return photos;
   },
 };

@@ -9,8 +9,11 @@ const A4_POINTS = { width: 595, height: 842 };
 // iOS ignores the HTML's @page margins, and Android ignores these.
 const MARGIN_POINTS = { top: 45, right: 45, bottom: 45, left: 45 };
 
+// Path separators, and what expo-file-system leaves unescaped but Android's java.net.URI rejects.
+const UNSAFE_NAME_PATTERN = /[/\\:[\]|^]/g;
+
 function openCacheFile(name) {
-  return new File(Paths.cache, name.replace(/[/\\:]/g, '_'));
+  return new File(Paths.cache, name.replace(UNSAFE_NAME_PATTERN, '_'));
 }
 
 export const documents = {

@@ -31,12 +31,15 @@ export const pushService = {
       name: 'Jacaranda',
       importance: Notifications.AndroidImportance.HIGH,
     });
-    if ((await Notifications.getPermissionsAsync()).status === 'undetermined') {
-      await Notifications.requestPermissionsAsync();
+    // Android 13 reports the status 'denied', not 'undetermined', before it has ever asked.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
+    // Expo Go and the iOS simulator run no background tasks.
+    if ((await BackgroundTask.getStatusAsync()) === BackgroundTask.BackgroundTaskStatus.Available) {
+      await BackgroundTask.registerTaskAsync(NOTIFICATION_TASK_NAME, {
+        minimumInterval: TASK_INTERVAL_MINUTES,
+      });
     }
-    await BackgroundTask.registerTaskAsync(NOTIFICATION_TASK_NAME, {
-      minimumInterval: TASK_INTERVAL_MINUTES,
-    });
     const token = (await AsyncStorage.getItem(TOKEN_STORAGE_KEY)) ?? randomUUID();
     await AsyncStorage.setItem(TOKEN_STORAGE_KEY, token);
     return token;

@@ -9,7 +9,8 @@ import { LocaleProvider } from '../context/LocaleContext';
 import { SessionProvider } from '../context/SessionContext';
 import { ThemeProvider } from '../context/ThemeContext';
 
-export function AppProviders({ dependencies, children }) {
+/** `onCrash` is called when `children` throw while they render. */
+export function AppProviders({ dependencies, onCrash, children }) {
   return (
     <DependenciesContext value={dependencies}>
       <GestureHandlerRootView>
@@ -19,7 +20,7 @@ export function AppProviders({ dependencies, children }) {
               <SessionProvider>
                 <LocaleProvider>
                   <DataProvider>
-                    <ErrorBoundary>{children}</ErrorBoundary>
+                    <ErrorBoundary onError={onCrash}>{children}</ErrorBoundary>
                   </DataProvider>
                 </LocaleProvider>
               </SessionProvider>

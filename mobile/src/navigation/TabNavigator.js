@@ -26,6 +26,9 @@ function TabButton({ tab, isSelected, badgeCount, onPress }) {
       role="tab"
       aria-selected={isSelected}
       aria-label={badgeCount ? t('common.tabWithUnread', { label, count: badgeCount }) : label}
+      // The label barely scales, so iOS shows it enlarged on a long press, as its own tab bar does.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       style={styles.tab}
       onPress={onPress}
     >

@@ -27,12 +27,14 @@ export function PortalHost({ children }) {
   const entries = Object.entries(contents);
   return (
     <PortalContext value={setContent}>
-      <View style={styles.content} aria-hidden={entries.length > 0}>
+      {/* Without `collapsable`, a change of `aria-hidden` would reparent the native views inside. */}
+      <View collapsable={false} style={styles.content} aria-hidden={entries.length > 0}>
         {children}
       </View>
       {entries.map(([id, content], index) => (
         <View
           key={id}
+          collapsable={false}
           role="dialog"
           aria-hidden={index < entries.length - 1}
           style={StyleSheet.absoluteFill}
@@ -44,7 +46,7 @@ export function PortalHost({ children }) {
   );
 }
 
-/** Covers the screen while it is mounted. The Android back button calls `onClose`. */
+/** Covers the screen while it is mounted. Android's back and VoiceOver's escape call `onClose`. */
 export function Portal({ onClose, children }) {
   const id = useId();
   const setContent = useContext(PortalContext);
@@ -53,7 +55,14 @@ export function Portal({ onClose, children }) {
     return true;
   });
 
-  useLayoutEffect(() => setContent(id, children), [id, children, setContent]);
+  useLayoutEffect(() => {
+    setContent(
+      id,
+      <View collapsable={false} style={styles.content} onAccessibilityEscape={() => onClose()}>
+        {children}
+      </View>,
+    );
+  }, [id, children, onClose, setContent]);
   useLayoutEffect(() => () => setContent(id, null), [id, setContent]);
   useEffect(() => {
     Keyboard.dismiss();

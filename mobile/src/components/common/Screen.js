@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from './ConnectionBanner';
 import { StackHeader, TabHeader } from './ScreenHeader';
 import { QueryView } from './States';
+import { ScrollToViewContext, useScrollToView } from './useScrollToView';
 import { useSession } from '../../context/SessionContext';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { SPACING } from '../../styles/tokens';
@@ -32,7 +33,8 @@ export function useRefreshControl(query) {
         refreshing={isRefreshing}
         onRefresh={refreshQuery}
         tintColor={colors.brand}
-        colors={[colors.brand]}
+        colors={[colors.brandForeground]}
+        progressBackgroundColor={colors.surface}
       />
     )
   );
@@ -77,9 +79,10 @@ export function ScreenFrame({ isTab, query, footer, onFooterLayout, children, ..
  * A scrolling screen that keeps the focused input above the keyboard. With `query`, `children` is a
  * function of its data, and the loading, error, offline and refresh states come for free.
  */
-export function Screen({ children, scrollRef, ...frameProps }) {
+export function Screen({ children, ...frameProps }) {
   const { query, footer } = frameProps;
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollRef, scrollToView } = useScrollToView();
   return (
     <ScreenFrame
       {...frameProps}
@@ -92,7 +95,9 @@ export function Screen({ children, scrollRef, ...frameProps }) {
         refreshControl={useRefreshControl(query)}
         contentContainerStyle={CONTENT_STYLE}
       >
-        {query ? <QueryView query={query}>{children}</QueryView> : children}
+        <ScrollToViewContext value={scrollToView}>
+          {query ? <QueryView query={query}>{children}</QueryView> : children}
+        </ScrollToViewContext>
       </KeyboardAwareScrollView>
     </ScreenFrame>
   );

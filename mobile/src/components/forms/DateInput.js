@@ -12,8 +12,23 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
+function getInitialDate({ minimumDate, maximumDate }) {
+  const today = getBusinessDate();
+  if (today < minimumDate) return minimumDate;
+  return today > maximumDate ? maximumDate : today;
+}
+
 /** `value` is a calendar date or null. */
-export function DateInput({ label, hint, errorMessage, value, isClearable, onChange, ...limits }) {
+export function DateInput({
+  ref,
+  label,
+  hint,
+  errorMessage,
+  value,
+  isClearable,
+  onChange,
+  ...limits
+}) {
   const { t, i18n } = useTranslation();
   const { formatDate } = useFormatters();
   const { DatePicker } = useDependencies();
@@ -32,7 +47,7 @@ export function DateInput({ label, hint, errorMessage, value, isClearable, onCha
   }
 
   return (
-    <Field label={label} hint={hint} errorMessage={errorMessage}>
+    <Field ref={ref} label={label} hint={hint} errorMessage={errorMessage}>
       <InputFrame isFocused={isOpen} hasError={Boolean(errorMessage)}>
         <Icon name="calendar-outline" color="textSecondary" />
         <Touchable aria-label={`${label}: ${text}`} style={styles.button} onPress={togglePicker}>
@@ -48,11 +63,12 @@ export function DateInput({ label, hint, errorMessage, value, isClearable, onCha
       </InputFrame>
       {isOpen && (
         <DatePicker
-          value={value || getBusinessDate()}
+          value={value || getInitialDate(limits)}
           minimumDate={limits.minimumDate}
           maximumDate={limits.maximumDate}
           theme={theme}
           language={i18n.language}
+          onSelectionChange={onChange}
           onChange={chooseDate}
           onDismiss={() => setIsOpen(false)}
         />

@@ -59,17 +59,23 @@ export function EmailField(props) {
 }
 
 export function ChipField({ label, hint, options, ...fieldProps }) {
-  const { value, onChange, errorMessage } = useField(fieldProps);
+  const { ref, value, onChange, errorMessage } = useField(fieldProps);
   return (
-    <Field label={label} hint={hint} errorMessage={errorMessage}>
+    <Field ref={ref} label={label} hint={hint} errorMessage={errorMessage}>
       <ChipGroup options={options} value={value} onChange={onChange} />
     </Field>
   );
 }
 
 export function DateField({ form, name, rules, validate, ...inputProps }) {
-  const { value, onChange, errorMessage } = useField({ form, name, rules, validate });
+  const { ref, value, onChange, errorMessage } = useField({ form, name, rules, validate });
   return (
-    <DateInput value={value} errorMessage={errorMessage} onChange={onChange} {...inputProps} />
+    <DateInput
+      ref={ref}
+      value={value}
+      errorMessage={errorMessage}
+      onChange={onChange}
+      {...inputProps}
+    />
   );
 }

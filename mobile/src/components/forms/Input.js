@@ -1,22 +1,32 @@
-import { useState } from 'react';
+import { useContext, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../styles/tokens';
+import { joinParts } from '../../utils/formatters';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
+import { useAnnouncement } from '../common/useAnnouncement';
+import { ScrollToViewContext } from '../common/useScrollToView';
 
-/** A control with its `label` above, and its `errorMessage` or `hint` below. */
-export function Field({ label, hint, errorMessage, children }) {
+/**
+ * A control with its `label` above, and its `errorMessage` or `hint` below. `ref.focus()`, which
+ * react-hook-form calls on a form's first invalid field, scrolls it into view.
+ */
+export function Field({ ref, label, hint, errorMessage, children }) {
+  const viewRef = useRef(null);
+  const scrollToView = useContext(ScrollToViewContext);
+  useImperativeHandle(ref, () => ({ focus: () => scrollToView(viewRef.current) }), [scrollToView]);
+  useAnnouncement(errorMessage && joinParts(label, errorMessage));
   return (
-    <Column gap="xs">
+    <Column ref={viewRef} gap="xs">
       {Boolean(label) && <AppText variant="label">{label}</AppText>}
       {children}
       {errorMessage ? (
-        <AppText variant="caption" color="errorForeground" role="alert" aria-live="assertive">
+        <AppText variant="caption" color="errorForeground" role="alert">
           {errorMessage}
         </AppText>
       ) : (
@@ -57,9 +67,11 @@ export function Input({
         {icon && <Icon name={icon} color="textSecondary" />}
         <TextInput
           aria-label={label ?? inputProps.placeholder}
+          accessibilityHint={errorMessage ?? hint}
           style={[styles.input, inputProps.multiline && styles.multiline]}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.brand}
+          selectionColor={Platform.select({ ios: colors.brand })}
           keyboardAppearance={scheme}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
@@ -104,6 +116,7 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
+    paddingHorizontal: 0,
     paddingVertical: 14,
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,

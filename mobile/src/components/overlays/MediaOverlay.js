@@ -9,6 +9,7 @@ import { AppText } from '../common/AppText';
 import { IconButton } from '../common/Button';
 import { Row } from '../common/Layout';
 import { Portal } from '../common/Portal';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 export function MediaButton(props) {
   return <IconButton color="onBrand" style={useStyles().button} {...props} />;
@@ -18,6 +19,7 @@ export function MediaButton(props) {
 export function MediaOverlay({ title, headerAction, controls, onClose, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  useAnnouncement(title);
   return (
     <Portal onClose={() => onClose()}>
       <SafeAreaView style={styles.overlay}>
