@@ -24,13 +24,14 @@ export function saveSharingConsent({ storage }, userId) {
 }
 
 /**
- * Returns the latest visit that is under way, else one that is paused on its own day. A job that
- * stays paused overnight must not reveal where the crew goes.
+ * Returns a visit that is under way, else one that is paused on its own day: a job that stays paused
+ * overnight must not reveal where the crew goes. Of several, `preferredId` or the latest is chosen.
  */
-export function chooseSharedVisit(visits) {
+export function chooseSharedVisit(visits, preferredId) {
   const candidates = visits
     .filter(({ status }) => TRACKED_VISIT_STATUSES.includes(status))
-    .sort((a, b) => Date.parse(b.scheduledAt) - Date.parse(a.scheduledAt));
+    .sort((a, b) => Date.parse(b.scheduledAt) - Date.parse(a.scheduledAt))
+    .sort((a, b) => (b.id === preferredId) - (a.id === preferredId));
   return (
     candidates.find(({ status }) => status !== 'paused') ??
     candidates.find(({ scheduledAt }) => getBusinessDate(scheduledAt) === getBusinessDate())

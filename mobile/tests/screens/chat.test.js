@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import { failWith } from '../../dev/fakes/api';
 import { createFakeSocketServer } from '../../dev/fakes/socketServer';
@@ -10,6 +11,7 @@ import {
 } from '../../src/components/cards/PositionSharing';
 import { TrackingCard } from '../../src/components/cards/TrackingCard';
 import * as messageListModule from '../../src/components/chat/MessageList';
+import { Button } from '../../src/components/common/Button';
 import { RealtimeProvider } from '../../src/navigation/RealtimeProvider';
 import { ChatsScreen } from '../../src/screens/shared/ChatsScreen';
 import { NotificationSettingsScreen } from '../../src/screens/shared/NotificationSettingsScreen';
@@ -288,6 +290,27 @@ describe('Tracking', () => {
     const { phone, wasStartedBeforeConsent } = await startSharing();
 
     expect([wasStartedBeforeConsent, phone.fakes.locationUpdates.isStarted]).toEqual([false, true]);
+  });
+
+  it('shares for the job that the crew last set off to', async () => {
+    const { phone } = await startSharing();
+    screen.unmount();
+    const earlierVisit = { ...visit, id: randomUUID(), scheduledAt: '2024-01-01T09:00:00Z' };
+    function TwoJobsScreen() {
+      const [status, setStatus] = useState('scheduled');
+      usePositionSharingSync([visit, { ...earlierVisit, status }]);
+      return (
+        <>
+          <Button label="On my way" onPress={() => setStatus('en_route')} />
+          <PositionSharingBanner visit={visit} />
+        </>
+      );
+    }
+    await renderScreen(TwoJobsScreen, { phone });
+
+    await pressControl('On my way');
+
+    expect(await screen.findByText(/shared for another job/)).toBeOnTheScreen();
   });
 
   it.each([

@@ -46,7 +46,8 @@ test('tracking', async ({ app, server }) => {
   const { owner, crew, request, visit } = await server.createJob('scheduled');
   await app.openApp(crew, `visits/${visit.id}`);
   await app.pressControl('On my way');
-  await app.captureScreen('tracking-consent');
+  await app.expectText('The owner will see where you are');
+  await app.captureScreen('tracking-consent', { isLoading: true });
   await app.pressControl('Share during jobs');
   await app.expectText('Sharing your position');
   await app.captureScreen('tracking-crew');

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
@@ -38,6 +38,21 @@ export function useSharingConsent() {
   };
 }
 
+/** The id of the visit whose status last changed, which is the job that the crew is working on. */
+function useLastChangedVisitId(visits = []) {
+  const statusKeys = visits.map(({ id, status }) => `${id}:${status}`);
+  const [state, setState] = useState({ statusKeys, visitId: null });
+  if (statusKeys.join() !== state.statusKeys.join()) {
+    const changedVisit = visits.find(
+      ({ id }, index) =>
+        !state.statusKeys.includes(statusKeys[index]) &&
+        state.statusKeys.some((statusKey) => statusKey.startsWith(id)),
+    );
+    setState({ statusKeys, visitId: changedVisit?.id ?? state.visitId });
+  }
+  return state.visitId;
+}
+
 /** Shares the position while one of the crew's `visits` needs it. Undefined changes nothing. */
 export function usePositionSharingSync(visits) {
   const { t } = useTranslation();
@@ -46,8 +61,11 @@ export function usePositionSharingSync(visits) {
   const { subscribeToClose } = useDataLayer();
   // The consent is reloaded on foreground and after a permission request, which retries a start.
   const { data: hasConsent, dataUpdatedAt: consentLoadTime } = useSharingConsentQuery();
-  const isLoaded = visits !== undefined && hasConsent !== undefined;
-  const visitId = isLoaded && hasConsent && trackingService.chooseSharedVisit(visits)?.id;
+  const { data: sharedVisitId } = useSharedVisitIdQuery();
+  const preferredId = useLastChangedVisitId(visits) ?? sharedVisitId;
+  const isLoaded = ![visits, hasConsent, sharedVisitId].includes(undefined);
+  const visitId =
+    isLoaded && hasConsent && trackingService.chooseSharedVisit(visits, preferredId)?.id;
 
   useEffect(() => {
     // Android lets only a visible app start the service.
