@@ -7,7 +7,10 @@ from sqlalchemy import select, text
 
 from jacaranda.services.data_policy import TABLE_POLICIES, TABLES, build_user_condition
 from tests.support.billing import build_mandate_input
+from tests.support.builders import create_crew
+from tests.support.chat import get_job_thread
 from tests.support.harness import read_body
+from tests.support.jobs import create_finished_job
 from tests.support.owner_data import MARKER, create_owner_with_all_data
 from tests.support.privacy import create_export, delete_account, download_records
 from tests.support.vault import list_stored_paths
@@ -77,6 +80,17 @@ async def test_owner_data_is_exported_and_then_deleted_except_what_is_retained(h
     assert await list_tables_containing(harness, owner.email) == {"key_holdings"}
     invoice_paths = {f"invoices/{invoice['id']}.pdf" for invoice in records["invoices"]}
     assert list_stored_paths(harness) == invoice_paths
+
+
+async def test_deleted_crew_members_name_remains_in_no_table(harness):
+    job = await create_finished_job(harness, crew=await create_crew(harness, f"Mateo {MARKER}"))
+    await (await get_job_thread(job)).send_message(job.crew)
+    tables_before = await list_tables_containing(harness, MARKER)
+
+    read_body(await delete_account(job.crew))
+
+    assert tables_before == {"users", "notifications"}
+    assert await list_tables_containing(harness, MARKER) == set()
 
 
 async def test_export_has_secrets_of_the_owner_in_clear_and_no_credential(harness):

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, delete, literal, select, true, union_all
+from sqlalchemy import Uuid, any_, delete, literal, or_, select, true, union_all
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from jacaranda.core.errors import ConflictError
@@ -33,6 +33,8 @@ NOTIFIED_TABLES = (
     "chat_threads",
     "key_holdings",
 )
+# The notification parameters that hold the name of a crew member or support agent.
+NAME_PARAMETERS = ("sender_name", "crew_name")
 
 
 async def _check_other_support_user(context: Context, agent: Actor) -> None:
@@ -49,6 +51,12 @@ async def _delete_notifications_about(context: Context, user_id: UUID) -> None:
     await context.session.execute(
         delete(Notification).where(Notification.resource_id.in_(record_ids))
     )
+
+
+async def _delete_notifications_naming(context: Context, user_id: UUID) -> None:
+    user = await context.session.get_one(User, user_id)
+    conditions = [Notification.parameters.contains({key: user.name}) for key in NAME_PARAMETERS]
+    await context.session.execute(delete(Notification).where(or_(*conditions)))
 
 
 async def _settle_visits(context: Context, owner_id: UUID) -> list[Visit]:
@@ -86,6 +94,7 @@ async def delete_account(context: Context, actor: Actor) -> None:
             await _check_other_support_user(context, actor)
         await release_crew_visits(context, actor.id)
         await _delete_notifications_about(context, actor.id)
+        await _delete_notifications_naming(context, actor.id)
     await revoke_tokens(context, actor.id)
 
     # This lock waits for uploads in progress and blocks new ones, so `file_keys` is complete.

@@ -14,7 +14,7 @@ export function TimelineTab({ property, query, header }) {
       header={header}
       emptyState={
         <EmptyState
-          icon="folder-open"
+          icon="albums"
           title={t('vault.empty.timeline.title')}
           message={t('vault.empty.timeline.message')}
         />
