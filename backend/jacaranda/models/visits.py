@@ -32,6 +32,7 @@ class Visit(Record):
     __table_args__ = (
         UniqueConstraint("plan_id", "occurrence_date"),
         Index(None, "crew_id", "scheduled_at", "id"),
+        Index(None, "owner_id", "scheduled_at", "id"),
         Index(None, "owner_id", "status", "scheduled_at"),
         Index(None, "property_id", "scheduled_at"),
         Index(None, "scheduled_at", "id"),

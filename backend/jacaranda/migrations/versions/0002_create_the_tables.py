@@ -1184,6 +1184,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_visits_owner_id_scheduled_at_id"),
+        "visits",
+        ["owner_id", "scheduled_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_visits_owner_id_status_scheduled_at"),
         "visits",
         ["owner_id", "status", "scheduled_at"],
