@@ -5,8 +5,13 @@ import path from 'node:path';
 
 const MAX_BUNDLE_BYTES = 6_000_000;
 const DEV_SOURCE_PATTERN = /^\/mobile\/(dev|tests)\//;
+// The Linux build of the Hermes compiler is x86-64 only.
+const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+const { flag, extension, formatName } = hasHermesCompiler
+  ? { flag: '', extension: '.hbc', formatName: 'Hermes bytecode' }
+  : { flag: '--no-bytecode', extension: '.js', formatName: 'JavaScript' };
 
-execSync('npx expo export --platform ios --platform android --source-maps', {
+execSync(`npx expo export --platform ios --platform android --source-maps ${flag}`, {
   cwd: 'mobile',
   env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env },
   stdio: 'inherit',
@@ -16,7 +21,7 @@ for (const platform of ['ios', 'android']) {
   const directory = `mobile/dist/_expo/static/js/${platform}`;
   const bundlePath = path.join(
     directory,
-    readdirSync(directory).find((name) => name.endsWith('.hbc')),
+    readdirSync(directory).find((name) => name.endsWith(extension)),
   );
   const { size } = statSync(bundlePath);
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
@@ -28,6 +33,6 @@ for (const platform of ['ios', 'android']) {
   if (size > MAX_BUNDLE_BYTES)
     throw new Error(`platform=${platform} has size=${size}, over ${MAX_BUNDLE_BYTES}`);
   console.log(
-    `${platform}: ${(size / 1e6).toFixed(1)} MB of Hermes bytecode, with nothing from dev/`,
+    `${platform}: ${(size / 1e6).toFixed(1)} MB of ${formatName}, with nothing from dev/`,
   );
 }
