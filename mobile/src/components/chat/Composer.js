@@ -15,6 +15,7 @@ import { Column, Row } from '../common/Layout';
 import { CardRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { useAction } from '../common/useAction';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 const MAX_PHOTO_COUNT = 5;
 const MAX_INPUT_HEIGHT = 140;
@@ -66,6 +67,8 @@ export function Composer({ threadId }) {
   const sendMessage = useSendMessage(threadId);
   const text = draft.trim();
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
+  const lengthMessage = t('common.validation.maxLength', { max: MAX_MESSAGE_LENGTH });
+  useAnnouncement(isTooLong && lengthMessage);
   const sending = useAction(async () => {
     await sendMessage({ text });
     await clearDraft();
@@ -75,7 +78,7 @@ export function Composer({ threadId }) {
     <Column gap="xs" style={styles.composer}>
       {isTooLong && (
         <AppText variant="caption" color="errorForeground" role="alert">
-          {t('common.validation.maxLength', { max: MAX_MESSAGE_LENGTH })}
+          {lengthMessage}
         </AppText>
       )}
       <Row gap="sm" align="flex-end">
