@@ -34,7 +34,7 @@ while (!(await fetch(`http://127.0.0.1:${API_PORT}/health`).catch(() => null))?.
 console.log(`
 Jacaranda's server is ready on port ${API_PORT}.
 
-  Phone    Join this computer's network, and scan the QR code below with Expo Go or a development build.
+  Phone    Join this computer's network, and scan the QR code below with Expo Go.
   Browser  http://localhost:${EXPO_PORT}
   Sign in  Choose "Test logins" on the sign-in screen, or create an account.
   Email    Codes appear in this terminal.

@@ -16,7 +16,10 @@ export function SessionProvider({ children }) {
   const [session, setSession] = useState();
 
   useEffect(() => {
-    loadSession(dependencies).then((storedSession) => setSession(storedSession ?? {}));
+    // An unreadable keystore leads to sign-in, rather than to a splash screen that stays.
+    loadSession(dependencies)
+      .catch(() => null)
+      .then((storedSession) => setSession(storedSession ?? {}));
   }, [dependencies]);
 
   const actions = useMemo(

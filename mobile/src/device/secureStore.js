@@ -1,7 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 
-// Background tasks read the token while the screen is locked.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+// Background tasks read the token while the screen is locked. No backup carries it to another phone.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secureStore = {
   getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),

@@ -17,8 +17,12 @@ const businessFormat = new Intl.DateTimeFormat('en-GB', {
 
 /** Returns the `date` and 'HH:mm' `time` that clocks in Spain show at `instant`. */
 export function getBusinessDateTime(instant) {
-  const [day, month, year, hour, minute] = businessFormat.format(new Date(instant)).match(/\d+/g);
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  const text = businessFormat.format(new Date(instant));
+  const [day, month, year, hour, minute] = text.match(/\d+/g);
+  // Hermes can ignore `hourCycle`: Android writes midnight as 24, and iOS may use am and pm.
+  const hourOfDay = /[ap]m/i.test(text) ? (hour % 12) + (/pm/i.test(text) ? 12 : 0) : hour % 24;
+  const time = `${String(hourOfDay).padStart(2, '0')}:${minute}`;
+  return { date: `${year}-${month}-${day}`, time };
 }
 
 export function getBusinessDate(instant = new Date()) {

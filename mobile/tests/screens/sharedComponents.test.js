@@ -41,6 +41,12 @@ describe('error boundary', () => {
 
     expect(screen.getByText('First screen')).toBeOnTheScreen();
   });
+
+  it('reports a crash in the first render, so that the splash screen can be hidden', async () => {
+    const { onCrash } = await renderCrashingApp();
+
+    expect(onCrash).toHaveBeenCalled();
+  });
 });
 
 describe('sheet', () => {

@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 import { useErrorMessage } from './useErrorMessage';
 import { useToneColors } from '../../context/ThemeContext';
 import { RADII, SIZES, SPACING } from '../../styles/tokens';
@@ -48,6 +49,7 @@ export function Banner({
 /** Shows an ApiError in the user's words, or nothing when `error` is null. */
 export function ErrorBanner({ error }) {
   const getErrorMessage = useErrorMessage();
+  useAnnouncement(error && getErrorMessage(error));
   return error ? (
     <Banner tone="error" icon="alert-circle" message={getErrorMessage(error)} />
   ) : null;

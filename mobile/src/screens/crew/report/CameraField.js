@@ -22,7 +22,7 @@ export function CameraField({ form, label, maxCount }) {
   }
 
   return (
-    <Field label={label} errorMessage={fieldState.error?.message}>
+    <Field ref={field.ref} label={label} errorMessage={fieldState.error?.message}>
       <PhotoGrid
         photos={field.value}
         onRemove={(photo) => field.onChange(field.value.filter((other) => other !== photo))}

@@ -54,7 +54,7 @@ export function CountryField({ form, name }) {
   }
 
   return (
-    <Field label={label} errorMessage={fieldState.error?.message}>
+    <Field ref={field.ref} label={label} errorMessage={fieldState.error?.message}>
       <Button
         variant="secondary"
         icon="globe-outline"
