@@ -53,7 +53,7 @@ class FileStorage:
     async def write_object(self, path: str, content: bytes | IO[bytes]) -> None:
         with _convert_store_errors():
             # With the default of 12 parallel parts, a large export takes about 150 MB of memory.
-        await self._store.put_async(path, content, max_concurrency=1)
+            await self._store.put_async(path, content, max_concurrency=1)
 
     async def read_object(self, path: str) -> bytes:
         with _convert_store_errors():
