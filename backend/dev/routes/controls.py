@@ -21,7 +21,7 @@ async def forward_pushes(app: FastAPI) -> AsyncIterator[None]:
     push_service = WebSocketPushService(app.state.settings.database_url)
     app.state.fakes.push.delegate = push_service
     yield
-    await push_service.close()
+    await push_service.dispose_engine()
 
 
 router = APIRouter(lifespan=forward_pushes)

@@ -86,7 +86,7 @@ async def _run_session(websocket: WebSocket, token: str) -> CloseCode:
         session = SocketSession(runtime, token, subscription)
 
         async def run_until_closed(operation: Awaitable[None]) -> None:
-            subscription.close(await _await_close_code(operation))
+            subscription.set_close_code(await _await_close_code(operation))
 
         async with asyncio.TaskGroup() as tasks:
             receiver = tasks.create_task(run_until_closed(_receive_frames(websocket, session)))

@@ -45,9 +45,9 @@ class Subscription:
         try:
             self.frames.put_nowait(frame)
         except asyncio.QueueFull:
-            self.close(CloseCode.TRY_AGAIN_LATER)
+            self.set_close_code(CloseCode.TRY_AGAIN_LATER)
 
-    def close(self, code: CloseCode) -> None:
+    def set_close_code(self, code: CloseCode) -> None:
         if not self.close_code.done():
             self.close_code.set_result(code)
 
@@ -89,7 +89,7 @@ class EventHub:
     def _close_subscriptions(self) -> None:
         for subscriptions in self._subscriptions_by_user_id.values():
             for subscription in subscriptions:
-                subscription.close(CloseCode.TRY_AGAIN_LATER)
+                subscription.set_close_code(CloseCode.TRY_AGAIN_LATER)
 
     async def _listen_until_disconnected(self) -> None:
         connection = await asyncpg.connect(

@@ -21,7 +21,7 @@ SUBTITLE = ParagraphStyle("subtitle", pdf.HEADING, spaceBefore=0, textColor=pdf.
 TOTAL = ParagraphStyle("total", STRONG, fontSize=15, leading=19, textColor=pdf.BRAND_FOREGROUND)
 
 
-def _translate(locale: Locale, key: str, **parameters: object) -> str:
+def _translate_invoice_text(locale: Locale, key: str, **parameters: object) -> str:
     return translate_text(locale, f"invoice.{key}", **parameters)
 
 
@@ -66,7 +66,7 @@ class InvoiceLayout:
         self.locales = [Locale.SPANISH, invoice.locale]
 
     def translate_key(self, key: str) -> list[str]:
-        return [_translate(locale, key) for locale in self.locales]
+        return [_translate_invoice_text(locale, key) for locale in self.locales]
 
     def build_label(self, key: str) -> Paragraph:
         return build_paragraph(" · ".join(dict.fromkeys(self.translate_key(key))), LABEL)
@@ -87,7 +87,10 @@ class InvoiceLayout:
         return _build_columns([titles, number], [0.6, 0.4], ("RIGHTPADDING", (0, 0), (-1, -1), 0))
 
     def build_party(self, key: str, party: JsonObject) -> list[Paragraph]:
-        tax_id = party["tax_id"] and f"{_translate(Locale.SPANISH, 'tax_id')} {party['tax_id']}"
+        tax_id = (
+            party["tax_id"]
+            and f"{_translate_invoice_text(Locale.SPANISH, 'tax_id')} {party['tax_id']}"
+        )
         address = ", ".join((party["address"] or "").splitlines())
         details = [build_paragraph(text) for text in (address, tax_id) if text]
         return [self.build_label(key), build_paragraph(party["name"] or "", STRONG), *details]
@@ -150,14 +153,20 @@ class InvoiceLayout:
         seller, payment = self.invoice.seller, self.invoice.announced_payment
         if correction := self.invoice.correction:
             issued_on = format_date(locale, date.fromisoformat(correction["issued_on"]))
-            return _translate(locale, "corrects", number=correction["number"], date=issued_on)
+            return _translate_invoice_text(
+                locale, "corrects", number=correction["number"], date=issued_on
+            )
         if payment is None:
-            return _translate(locale, "pay_by_transfer" if seller["iban"] else "pay_in_app")
+            return _translate_invoice_text(
+                locale, "pay_by_transfer" if seller["iban"] else "pay_in_app"
+            )
         if payment["debit_date"] is None:
-            return _translate(locale, "charged_to_card", **payment)
+            return _translate_invoice_text(locale, "charged_to_card", **payment)
         debit_on = format_date(locale, date.fromisoformat(payment["debit_date"]))
         creditor_id = seller["creditor_id"]
-        return _translate(locale, "debited", date=debit_on, creditor_id=creditor_id, **payment)
+        return _translate_invoice_text(
+            locale, "debited", date=debit_on, creditor_id=creditor_id, **payment
+        )
 
     def build_payment_note(self) -> KeepTogether:
         seller, correction = self.invoice.seller, self.invoice.correction

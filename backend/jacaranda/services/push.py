@@ -32,5 +32,5 @@ class WebSocketPushService:
         async with self._database.create_autocommit_session() as session:
             await session.execute(_PUBLISH_EVENT, {"event": encode_event(frame, [user_id])})
 
-    async def close(self) -> None:
+    async def dispose_engine(self) -> None:
         await self._database.engine.dispose()

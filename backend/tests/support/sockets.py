@@ -84,4 +84,4 @@ async def run_socket_server(harness):
         finally:
             server.should_exit = True
             await server_task
-            await push_service.close()
+            await push_service.dispose_engine()
