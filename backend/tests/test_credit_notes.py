@@ -1,11 +1,13 @@
 import asyncio
 
+import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
 from jacaranda.gateways.payment import ChargeOutcome
 from jacaranda.services.credit_notes import build_credit_lines
 from jacaranda.services.pricing import calculate_total_cents, calculate_vat_cents
+from tests.support.bank_files import build_status_report, import_bank_file
 from tests.support.billing import (
     LINE_LISTS,
     create_batched_invoice,
@@ -93,6 +95,34 @@ async def test_credit_note_returns_409_while_the_bank_has_the_debit(harness):
     invoice, _ = await create_batched_invoice(harness)
 
     assert read_error(await invoice.post_credit_note()) == (409, "payment_in_progress")
+
+
+@pytest.mark.parametrize(
+    ("amount_cents", "expected_state", "expected_due_cents"),
+    [(3500, "failed", 8000), (11500, "credited", 0)],
+)
+async def test_return_of_the_payment_deducts_a_refund_that_is_still_due(
+    harness, amount_cents, expected_state, expected_due_cents
+):
+    invoice, batch = await create_batched_invoice(harness)
+    report = build_status_report(message_id=batch["messageId"], file_status="ACSC")
+    await import_bank_file(invoice.agent, report)
+    note = read_body(await invoice.post_credit_note(amount_cents))
+
+    read_body(await invoice.post_return("MD06"))
+
+    due_cents = read_body(await invoice.owner.get("/billing-overview"))["dueCents"]
+    assert (await invoice.fetch_state(), due_cents) == (expected_state, expected_due_cents)
+    assert await fetch_state(invoice, note) == "deducted"
+
+
+async def test_return_of_the_payment_does_not_deduct_a_completed_refund(harness):
+    invoice = await create_card_invoice(harness)
+    read_body(await invoice.post_credit_note(3500))
+
+    read_body(await invoice.post_return("MD06"))
+
+    assert read_body(await invoice.owner.get("/billing-overview"))["dueCents"] == 11500
 
 
 async def test_concurrent_credit_notes_never_exceed_the_invoice(harness):

@@ -86,9 +86,7 @@ async def _start_refund(context: Context, invoice: Invoice, credit_note: Invoice
 async def _deduct_credit(context: Context, invoice: Invoice, credit_note: Invoice) -> None:
     """Lower what an unpaid invoice asks for. A cancelled debit restarts with the new amount."""
     cancelled_debit = await payments.cancel_pending_debit(context, invoice)
-    invoice.deducted_cents -= credit_note.total_cents
-    transactions.mark_invoice_paid(credit_note)
-    notifications.notify_invoice_owner(context, credit_note, notifications.CREDIT_DEDUCTED)
+    transactions.deduct_credit_note(context, invoice, credit_note)
     if invoice.payable_cents == 0:
         transactions.mark_invoice_paid(invoice)
     elif cancelled_debit:

@@ -13,7 +13,12 @@ from jacaranda.core.encryption import encrypt_text
 from jacaranda.core.errors import ConflictError, InvalidInputError
 from jacaranda.core.localization import Locale
 from jacaranda.models.operator_settings import OperatorSettings
-from jacaranda.models.payments import PaymentMethod, PaymentMethodKind, SepaMandate
+from jacaranda.models.payments import (
+    PaymentMethod,
+    PaymentMethodKind,
+    SepaMandate,
+    TransactionStatus,
+)
 from jacaranda.schemas.payments import CountryResponse, MandateInput, MandateTerms
 from jacaranda.services.billing_notifications import MANDATE_DISABLED, notify_invoice_owner
 from jacaranda.services.context import Actor, Context
@@ -24,7 +29,7 @@ from jacaranda.services.payment_methods import (
     withdraw_method,
 )
 from jacaranda.services.sepa_files import convert_to_sepa_text
-from jacaranda.services.transactions import Payment, fail_payment
+from jacaranda.services.transactions import Payment, deduct_due_refunds, fail_payment
 
 NOTICE_DAYS = 5
 MANDATE_DISABLING_CODES = {"AC01", "AC04", "AC06", "AG01", "MD01", "MD07"}
@@ -145,6 +150,9 @@ async def _disable_mandate(context: Context, payment: Payment, reason_code: str)
 
 async def return_payment(context: Context, payment: Payment, reason_code: str | None) -> bool:
     """Record the bank's rejection or return. Return whether that changed anything."""
+    if payment.transaction.status is TransactionStatus.SUCCEEDED:
+        # A refund of a returned payment would pay the owner twice.
+        await deduct_due_refunds(context, payment.invoice)
     has_changed = fail_payment(context, payment, reason_code)
     if has_changed and reason_code in MANDATE_DISABLING_CODES:
         await _disable_mandate(context, payment, reason_code)

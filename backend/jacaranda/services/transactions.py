@@ -15,7 +15,7 @@ from jacaranda.models.users import Role
 from jacaranda.services import billing_notifications as notifications
 from jacaranda.services.billing_notifications import notify_invoice_owner, publish_invoice_change
 from jacaranda.services.context import Actor, Context
-from jacaranda.services.invoice_reminders import schedule_next_reminder
+from jacaranda.services.invoice_reminders import HAS_PENDING_TRANSACTION, schedule_next_reminder
 from jacaranda.services.outbox import enqueue_side_effect
 from jacaranda.services.scopes import Scope, add_row_lock, get_scoped_record
 
@@ -129,6 +129,26 @@ def mark_invoice_paid(invoice: Invoice) -> None:
     invoice.status, invoice.next_reminder_at = InvoiceStatus.PAID, None
 
 
+def deduct_credit_note(context: Context, invoice: Invoice, credit_note: Invoice) -> None:
+    """Settle `credit_note` by lowering the payable amount of `invoice`."""
+    invoice.deducted_cents -= credit_note.total_cents
+    mark_invoice_paid(credit_note)
+    notify_invoice_owner(context, credit_note, notifications.CREDIT_DEDUCTED)
+    publish_invoice_change(context, credit_note)
+
+
+async def deduct_due_refunds(context: Context, invoice: Invoice) -> None:
+    """Deduct the credit notes of the locked `invoice` that still await a refund transfer."""
+    statement = select(Invoice).where(
+        Invoice.corrected_invoice_id == invoice.id,
+        Invoice.status != InvoiceStatus.PAID,
+        ~HAS_PENDING_TRANSACTION,
+    )
+    locking = add_row_lock(statement.order_by(Invoice.id), Invoice)
+    for credit_note in await context.session.scalars(locking):
+        deduct_credit_note(context, invoice, credit_note)
+
+
 def settle_payment(context: Context, payment: Payment) -> bool:
     """Record that the money has moved. Return whether that changed anything."""
     invoice = payment.invoice
@@ -147,7 +167,9 @@ def fail_payment(context: Context, payment: Payment, failure_code: str | None) -
     if not _change_status(context, payment, TransactionStatus.FAILED):
         return False
     transaction.failure_code, invoice.status = failure_code, InvoiceStatus.FAILED
-    if not invoice.is_credit_note:
+    if invoice.payable_cents == 0:
+        mark_invoice_paid(invoice)
+    elif not invoice.is_credit_note:
         schedule_next_reminder(invoice, context.now)
         notify_invoice_owner(context, invoice, notifications.PAYMENT_FAILED)
     return True
