@@ -4,6 +4,7 @@ from sqlalchemy import update
 from jacaranda.models.invoices import Invoice, InvoiceStatus
 from jacaranda.models.plans import Plan
 from jacaranda.models.price_items import PriceItem
+from tests.support.billing import create_invoice
 from tests.support.builders import create_owner, create_property
 from tests.support.harness import read_body, read_error
 from tests.support.plans import build_plan_input, create_plan, finish_first_visit
@@ -136,6 +137,16 @@ async def test_owner_can_resume_once_the_invoice_is_paid(harness):
     plan = await create_suspended_plan(harness)
     async with harness.runtime.open_transaction() as context:
         await context.session.execute(update(Invoice).values(status=InvoiceStatus.PAID))
+
+    assert read_body(await plan.owner.post(f"{plan.path}/resume"))["status"] == "active"
+
+
+async def test_refund_that_is_due_to_the_owner_does_not_block_resuming(harness):
+    plan = await create_plan(harness)
+    invoice = await create_invoice(harness, plan.owner)
+    read_body(await invoice.post_transfer())
+    read_body(await invoice.post_credit_note())
+    read_body(await plan.agent.post(f"/owners/{plan.owner.id}/pause-plans"))
 
     assert read_body(await plan.owner.post(f"{plan.path}/resume"))["status"] == "active"
 

@@ -7,7 +7,7 @@ from sqlalchemy import exists, select, true
 from jacaranda.core.clock import get_business_date
 from jacaranda.core.errors import ConflictError, InvalidInputError
 from jacaranda.models.audit import AuditArea
-from jacaranda.models.invoices import Invoice, InvoiceStatus
+from jacaranda.models.invoices import Invoice, InvoiceSeries, InvoiceStatus
 from jacaranda.models.notifications import NotificationTopic
 from jacaranda.models.plans import Plan, PlanStatus, PlanType
 from jacaranda.models.price_items import PriceUsage
@@ -41,6 +41,7 @@ PRICE_USAGES = {
 IS_SUSPENDED = exists().where(
     Invoice.owner_id == Plan.owner_id,
     Invoice.status.in_([InvoiceStatus.OPEN, InvoiceStatus.FAILED]),
+    Invoice.series != InvoiceSeries.CREDIT_NOTE,
     Invoice.issued_at <= Plan.suspended_at,
 )
 
