@@ -2,6 +2,7 @@ import json
 
 from jacaranda.models.files import StoredFile
 from jacaranda.models.home_care import CareSettings, LeakAlert, OccupancyPeriod
+from jacaranda.models.notifications import Notification
 from jacaranda.models.visit_reports import ChecklistAnswer, Finding, Reading
 from tests.support.harness import read_body
 from tests.support.home_care import (
@@ -41,3 +42,11 @@ async def test_account_deletion_removes_every_care_record_and_photo(harness):
 
     for model in (*MODELS, StoredFile):
         assert await harness.list_rows(model) == [], model
+
+
+async def test_account_deletion_removes_the_leak_notifications_of_support(harness):
+    job, _ = await create_leak_alert(harness)
+
+    read_body(await delete_account(job.owner))
+
+    assert await harness.list_rows(Notification, resource="leak-alerts") == []

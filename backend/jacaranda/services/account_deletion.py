@@ -32,6 +32,7 @@ NOTIFIED_TABLES = (
     "plans",
     "chat_threads",
     "key_holdings",
+    "leak_alerts",
 )
 # The notification parameters that hold the name of a crew member or support agent.
 NAME_PARAMETERS = ("sender_name", "crew_name")
