@@ -10,7 +10,7 @@ export function useHomeCheckOfferQuery() {
   return useApiQuery({
     queryKey: homeCareKeys.offer,
     fetchData: homeCareService.fetchHomeCheckOffer,
-    dependsOn: ['price-items', 'settings'],
+    dependsOn: ['price-items', 'operator-settings'],
   });
 }
 

@@ -17,7 +17,7 @@ export function useOwnerOverviewQuery(ownerId) {
   return useApiQuery({
     queryKey: searchKeys.getOwner(ownerId),
     fetchData: (api) => fetchOwnerOverview(api, ownerId),
-    dependsOn: ['invoices', 'properties'],
+    dependsOn: ['invoices', 'properties', 'plans', 'key-holdings'],
     isPersisted: false,
   });
 }

@@ -86,10 +86,10 @@ function PlanSummary({ plan, onOpenVisit }) {
   );
 }
 
-function buildPrimaryAction(t, plan, navigation) {
+function buildPrimaryAction(t, plan, role, navigation) {
   if (plan.allowedActions.includes('pause')) return <PausePlanButton plan={plan} />;
   if (plan.allowedActions.includes('resume')) return <ResumePlanButton plan={plan} />;
-  if (plan.status === 'cancelled') return null;
+  if (plan.status === 'cancelled' || role !== 'owner') return null;
   return (
     <Button label={t('plans.detail.openBilling')} onPress={() => navigation.navigate('Billing')} />
   );
@@ -113,7 +113,7 @@ export function PlanDetailScreen({ navigation, route }) {
     <ScreenFrame
       title={t(`common.visitTitles.${plan.type}`)}
       query={query}
-      footer={buildPrimaryAction(t, plan, navigation)}
+      footer={buildPrimaryAction(t, plan, user.role, navigation)}
     >
       <PagedList
         query={visitsQuery}
