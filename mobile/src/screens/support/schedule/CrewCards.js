@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayOffBadge } from './CrewOption';
+import { DAY_WIDTH_STYLE, DayRow } from './DayRow';
 import { ScheduledVisitRow } from './ScheduledVisitRow';
 import { AppText } from '../../../components/common/AppText';
 import { Avatar } from '../../../components/common/Avatar';
 import { IconButton } from '../../../components/common/Button';
 import { Card, CardList } from '../../../components/common/Card';
 import { Icon, IconTile } from '../../../components/common/Icon';
-import { Row } from '../../../components/common/Layout';
 import { CardRow, ListRow } from '../../../components/common/ListRow';
 import { Sheet } from '../../../components/common/Sheet';
 import { Touchable } from '../../../components/common/Touchable';
@@ -132,11 +132,11 @@ export function CrewWeekCard({ crew, hasAgenda, onDayPress }) {
   return (
     <Card>
       <CrewHeader crew={crew} visitCount={busyDays.flatMap((day) => day.visits).length} />
-      <Row gap="none" align="stretch" style={styles.cells}>
+      <DayRow style={styles.cells}>
         {crew.days.map((day) => (
           <DayCell key={day.date} day={day} onPress={() => onDayPress(day.date)} />
         ))}
-      </Row>
+      </DayRow>
       {hasAgenda &&
         busyDays.flatMap((day) => [
           <AppText key={day.date} variant="section">
@@ -151,7 +151,7 @@ export function CrewWeekCard({ crew, hasAgenda, onDayPress }) {
 const useStyles = createThemedStyles((colors) => ({
   cells: { marginHorizontal: -SPACING.sm },
   cell: {
-    flex: 1,
+    ...DAY_WIDTH_STYLE,
     alignItems: 'center',
     paddingVertical: SPACING.sm,
     borderRadius: RADII.photo,

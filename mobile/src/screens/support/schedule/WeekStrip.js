@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { DAY_WIDTH_STYLE, DayRow } from './DayRow';
 import { DAYS_PER_WEEK, getWeekStart } from './weeks';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/Button';
@@ -67,7 +68,7 @@ export function WeekStrip({ value, minimumDate = '', hasDays = true, onChange })
         />
       </Row>
       {hasDays && (
-        <Row gap="none" role="radiogroup" style={isNarrow && styles.fullWidthDays}>
+        <DayRow role="radiogroup" style={isNarrow && styles.fullWidthDays}>
           {dates.map((date) => (
             <DayButton
               key={date}
@@ -77,7 +78,7 @@ export function WeekStrip({ value, minimumDate = '', hasDays = true, onChange })
               onPress={() => onChange(date)}
             />
           ))}
-        </Row>
+        </DayRow>
       )}
     </Column>
   );
@@ -86,7 +87,7 @@ export function WeekStrip({ value, minimumDate = '', hasDays = true, onChange })
 const useStyles = createThemedStyles((colors) => ({
   fullWidthDays: { marginHorizontal: -SPACING.card },
   day: {
-    flex: 1,
+    ...DAY_WIDTH_STYLE,
     alignItems: 'center',
     paddingVertical: SPACING.sm,
     borderRadius: RADII.photo,
