@@ -4,8 +4,10 @@ import { failWith } from '../../dev/fakes/api';
 import { DaysLeftBadge } from '../../src/components/care/CareStatus';
 import { ReadingFormScreen } from '../../src/screens/crew/report/ReadingFormScreen';
 import { CareSettingScreen } from '../../src/screens/owner/homeCare/CareSettingScreen';
+import { StayFormScreen } from '../../src/screens/owner/homeCare/StayScreens';
 import { VisitRecordScreen } from '../../src/screens/owner/homeCare/VisitRecordScreen';
 import { HomeCheckScreen } from '../../src/screens/owner/HomeCheckScreen';
+import { LeakAlertScreen } from '../../src/screens/shared/LeakAlertScreen';
 import { ReadingsScreen } from '../../src/screens/shared/ReadingsScreen';
 import { parseReadingValue } from '../../src/utils/readings';
 import { chooseDate, fillField, pressControl } from '../support/interactions';
@@ -113,6 +115,106 @@ it('refuses an allowance with a thousands separator instead of misreading it', a
   await pressControl('Save');
 
   expect(await screen.findByText('Enter a whole number, in digits only.')).toBeOnTheScreen();
+});
+
+describe('Stay', () => {
+  async function saveStay(startDate, endDate) {
+    const rendering = await renderScreen(StayFormScreen, {
+      params: { propertyId },
+      responses: { create_occupancy_period: buildRecord('OccupancyResponse') },
+    });
+    await chooseDate('Last day', endDate);
+    await chooseDate('First day', startDate);
+    await pressControl('Save');
+    return rendering;
+  }
+
+  it('saves the period and goes back', async () => {
+    const { api, navigations } = await saveStay('2026-07-01', '2026-07-14');
+
+    await waitFor(() => expect(navigations).toMatchObject([{ type: 'GO_BACK' }]));
+    expect(api.listCalls('create_occupancy_period').map(({ body }) => body)).toEqual([
+      { startDate: '2026-07-01', endDate: '2026-07-14' },
+    ]);
+  });
+
+  it('refuses a last day before the first', async () => {
+    const { api } = await saveStay('2026-07-14', '2026-07-01');
+
+    expect(await screen.findByText('The last day cannot be before the first.')).toBeOnTheScreen();
+    expect(api.listCalls('create_occupancy_period')).toEqual([]);
+  });
+});
+
+it.each([
+  ['45 days', 45],
+  ['None', null],
+])('saves the inspection interval %j as %j', async (presetLabel, expected) => {
+  const status = buildRecord('CareStatus', { inspectionIntervalDays: 30 });
+  const { api, navigations } = await renderScreen(CareSettingScreen, {
+    params: { propertyId, name: 'inspectionIntervalDays' },
+    responses: { get_care_status: status, update_care_settings: status },
+  });
+
+  await pressControl(presetLabel, 'radio');
+  await pressControl('Save');
+
+  await waitFor(() => expect(navigations).toMatchObject([{ type: 'GO_BACK' }]));
+  expect(api.listCalls('update_care_settings')[0].body).toEqual({
+    inspectionIntervalDays: expected,
+  });
+});
+
+describe('Leak alert', () => {
+  const alert = buildRecord('LeakAlertResponse');
+
+  function renderAlert(role, responses) {
+    return renderScreen(LeakAlertScreen, {
+      user: { role },
+      params: { alertId: alert.id },
+      responses: { get_leak_alert: alert, ...responses },
+    });
+  }
+
+  /** Renders the alert with a fake API that applies `changes` to it on dismissal. */
+  async function renderDismissibleAlert(role, changes) {
+    const { api } = await renderAlert(role, {
+      list_occupancy_periods: buildPage('OccupancyResponse'),
+      get_care_status: buildRecord('CareStatus'),
+    });
+    api.responses.dismiss_leak_alert = () => {
+      api.responses.get_leak_alert = { ...alert, ...changes };
+      return api.responses.get_leak_alert;
+    };
+  }
+
+  it('opens the request that it creates for a plumber', async () => {
+    const request = buildRecord('RequestDetail');
+    const { navigations } = await renderAlert('owner', { create_leak_request: request });
+
+    await pressControl('Ask for a plumber');
+
+    const expected = { type: 'REPLACE', name: 'RequestDetail', params: { requestId: request.id } };
+    await waitFor(() => expect(navigations).toMatchObject([expected]));
+  });
+
+  it('closes once the owner confirms that it is no leak', async () => {
+    await renderDismissibleAlert('owner', { resolvedAt: '2026-07-01T09:00:00Z' });
+
+    await pressControl('It is not a leak');
+    await pressControl('Close the alert');
+
+    expect(await screen.findByText('This alert is closed.')).toBeOnTheScreen();
+    expect(screen.queryByText('Ask for a plumber')).not.toBeOnTheScreen();
+  });
+
+  it('shows that support has handled it', async () => {
+    await renderDismissibleAlert('support', { acknowledgedAt: '2026-07-01T09:00:00Z' });
+
+    await pressControl('Mark as handled');
+
+    expect(await screen.findByText(/^Handled by support/)).toBeOnTheScreen();
+  });
 });
 
 it('shares the proof of visits for the chosen period', async () => {
