@@ -3,7 +3,6 @@ import { referToAttachment } from './operations';
 
 /** @typedef {import('./generated/api').components['schemas']['MessageResponse']} Message */
 
-export const SEND_MESSAGE = 'sendMessage';
 export const MAX_CHAT_FILE_BYTES = 10 * 1024 * 1024;
 const HISTORY_PAGE_SIZE = 30;
 const CATCH_UP_PAGE_SIZE = 100;
@@ -61,12 +60,16 @@ export function getThreadRecordKey(threadId) {
 /** The operation's id becomes the message's `clientMessageId`. `file` is a LocalFile. */
 export function buildSendMessageOperation(threadId, { text, file }) {
   return {
-    kind: SEND_MESSAGE,
+    kind: 'sendMessage',
     recordKey: getThreadRecordKey(threadId),
     path: `/threads/${threadId}/messages`,
     body: file ? { fileKey: referToAttachment(0) } : { text },
     attachments: file ? [{ ...file, purpose: 'chat' }] : [],
     resources: ['messages'],
-    display: { titleKey: 'chat.operationTitle', subtitle: text ?? file.name },
+    display: {
+      titleKey: 'chat.operationTitle',
+      subtitle: text ?? file.name,
+      ...(!file && { editRoute: 'Thread', editParams: { threadId } }),
+    },
   };
 }

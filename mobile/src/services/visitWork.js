@@ -5,14 +5,14 @@ export function getVisitRecordKey(visitId) {
   return `visit:${visitId}`;
 }
 
-function buildVisitOperation(visit, { kind, action, titleName = kind, photo, ...fields }) {
+function buildVisitOperation(visit, { kind, action, titleName = kind, photo, display, ...fields }) {
   return {
     kind,
     recordKey: getVisitRecordKey(visit.id),
     path: `/visits/${visit.id}/${action}`,
     attachments: photo ? [{ ...photo, purpose: 'photo' }] : [],
     resources: ['visits'],
-    display: { titleKey: `outbox.kinds.${titleName}`, subtitle: visit.property.name },
+    display: { titleKey: `outbox.kinds.${titleName}`, subtitle: visit.property.name, ...display },
     ...fields,
   };
 }
@@ -51,6 +51,7 @@ export function buildNoteOperation(visit, note) {
     action: 'note',
     method: 'put',
     body: { note },
+    display: { editRoute: 'JobRun', editParams: { visitId: visit.id } },
   });
 }
 

@@ -1,25 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useState } from 'react';
 
 import { failWith } from '../../dev/fakes/api';
-import { createFakeSocketServer } from '../../dev/fakes/socketServer';
-import {
-  PositionSharingBanner,
-  usePositionSharingSync,
-} from '../../src/components/cards/PositionSharing';
-import { TrackingCard } from '../../src/components/cards/TrackingCard';
 import * as messageListModule from '../../src/components/chat/MessageList';
-import { Button } from '../../src/components/common/Button';
-import { RealtimeProvider } from '../../src/navigation/RealtimeProvider';
 import { ChatsScreen } from '../../src/screens/shared/ChatsScreen';
 import { NotificationSettingsScreen } from '../../src/screens/shared/NotificationSettingsScreen';
 import { NotificationsScreen } from '../../src/screens/shared/NotificationsScreen';
+import { OutboxScreen } from '../../src/screens/shared/OutboxScreen';
 import { ThreadScreen } from '../../src/screens/shared/ThreadScreen';
 import { fillField, pressControl } from '../support/interactions';
 import { buildPage, buildRecord } from '../support/records';
-import { createFakePhone, renderScreen } from '../support/renderScreen';
+import { renderLiveScreen } from '../support/renderLiveScreen';
+import { renderScreen } from '../support/renderScreen';
 
 const threadId = randomUUID();
 const senderId = randomUUID();
@@ -27,19 +20,6 @@ const senderId = randomUUID();
 function buildMessage(sequence, overrides) {
   const fields = { threadId, sequence, senderId, senderName: 'Inés', senderRole: 'support' };
   return buildRecord('MessageResponse', { ...fields, text: `Text ${sequence}`, ...overrides });
-}
-
-/** Renders a screen with the in-process socket server, which it adds to the result. */
-async function renderLiveScreen(ScreenComponent, { params, phone, ...phoneOptions }) {
-  const socketServer = createFakeSocketServer();
-  const livePhone = phone ?? (await createFakePhone(phoneOptions));
-  livePhone.fakes.openWebSocket = socketServer.openWebSocket;
-  const LiveScreen = (props) => (
-    <RealtimeProvider>
-      <ScreenComponent {...props} />
-    </RealtimeProvider>
-  );
-  return { ...(await renderScreen(LiveScreen, { params, phone: livePhone })), socketServer };
 }
 
 /** The fake API serves `messages`, oldest first, which a test can extend. */
@@ -166,6 +146,43 @@ describe('Thread', () => {
     expect(await screen.findByText(/The chat was closed/)).toBeOnTheScreen();
   });
 
+  it('returns a refused message to the composer, after the draft', async () => {
+    await renderThread({ responses: { send_message: failWith(409, 'thread_closed') } });
+    await fillField('Message', 'Too late');
+    await pressControl('Send');
+    await screen.findByText(/^Not sent/);
+    await fillField('Message', 'Draft');
+    await pressControl('Too late');
+
+    await pressControl('Edit');
+
+    await waitFor(() => expect(screen.queryByText(/^Not sent/)).not.toBeOnTheScreen());
+    expect(screen.getByLabelText('Message').props.value).toBe('Draft\nToo late');
+  });
+
+  it('edits a refused message from the outbox, also in a closed thread', async () => {
+    const phone = await renderThread({
+      responses: { send_message: failWith(409, 'thread_closed') },
+    });
+    await fillField('Message', 'Too late');
+    await pressControl('Send');
+    await screen.findByText(/^Not sent/);
+    screen.unmount();
+    phone.api.responses.get_thread = buildRecord('ThreadResponse', {
+      id: threadId,
+      status: 'closed',
+    });
+    const { navigations } = await renderScreen(OutboxScreen, { phone });
+
+    await pressControl('Edit');
+    screen.unmount();
+    await renderLiveScreen(ThreadScreen, { phone, params: navigations[0].params });
+
+    await screen.findByRole('button', { name: /^Reopen/ });
+    expect(navigations).toMatchObject([{ name: 'Thread' }]);
+    expect(await screen.findByDisplayValue('Too late')).toBeOnTheScreen();
+  });
+
   it('refuses a file above 10 MB without uploading it', async () => {
     const { api, fakes } = await renderThread();
     fakes.documents.selection = { uri: 'file:///a', name: 'a.zip', size: 10 * 1024 * 1024 + 1 };
@@ -250,78 +267,5 @@ describe('Notifications', () => {
 
     await screen.findByText(/briefly unavailable/);
     expect(api.listCalls('update_profile')[0].body.mutedTopics).toEqual(['billing', 'quotes']);
-  });
-});
-
-describe('Tracking', () => {
-  const property = { lat: 36.5957, lng: -4.6373 };
-  const visit = buildRecord('VisitSummary', { status: 'en_route', crewName: 'Mateo', property });
-
-  function SharingScreen({ route: { params } }) {
-    usePositionSharingSync([params.visit]);
-    return <PositionSharingBanner visit={params.visit} />;
-  }
-
-  async function startSharing() {
-    const phone = await renderScreen(SharingScreen, { params: { visit } });
-    await pressControl(/not being shared/);
-    const wasStartedBeforeConsent = phone.fakes.locationUpdates.isStarted;
-    await pressControl('Share during jobs');
-    await screen.findByText('Sharing your position until you finish');
-    return { phone, wasStartedBeforeConsent };
-  }
-
-  it('follows position frames, and says when the position is old', async () => {
-    const { socketServer } = await renderLiveScreen(() => <TrackingCard visit={visit} />, {
-      responses: {
-        get_tracking: { position: { ...property, visitId: visit.id, at: '2024-01-01T09:00:00Z' } },
-      },
-    });
-    await screen.findByText('Not live');
-
-    const position = { visitId: visit.id, lat: 36.5993, lng: -4.6373, at: new Date() };
-    socketServer.emitFrame({ type: 'position', ...position });
-
-    expect(await screen.findByText('400 m from the property')).toBeOnTheScreen();
-    expect(screen.getByText('Live')).toBeOnTheScreen();
-  });
-
-  it('starts sharing only once the crew has been told', async () => {
-    const { phone, wasStartedBeforeConsent } = await startSharing();
-
-    expect([wasStartedBeforeConsent, phone.fakes.locationUpdates.isStarted]).toEqual([false, true]);
-  });
-
-  it('shares for the job that the crew last set off to', async () => {
-    const { phone } = await startSharing();
-    screen.unmount();
-    const earlierVisit = { ...visit, id: randomUUID(), scheduledAt: '2024-01-01T09:00:00Z' };
-    function TwoJobsScreen() {
-      const [status, setStatus] = useState('scheduled');
-      usePositionSharingSync([visit, { ...earlierVisit, status }]);
-      return (
-        <>
-          <Button label="On my way" onPress={() => setStatus('en_route')} />
-          <PositionSharingBanner visit={visit} />
-        </>
-      );
-    }
-    await renderScreen(TwoJobsScreen, { phone });
-
-    await pressControl('On my way');
-
-    expect(await screen.findByText(/shared for another job/)).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['is finished', { status: 'finished' }],
-    ['stays paused past its day', { status: 'paused', scheduledAt: '2024-01-01T09:00:00Z' }],
-  ])('stops sharing when the visit %s', async (_, changes) => {
-    const { phone } = await startSharing();
-    screen.unmount();
-
-    await renderScreen(SharingScreen, { phone, params: { visit: { ...visit, ...changes } } });
-
-    await waitFor(() => expect(phone.fakes.locationUpdates.isStarted).toBe(false));
   });
 });

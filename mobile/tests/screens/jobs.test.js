@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { NETWORK_FAILURE, TIMEOUT_FAILURE } from '../../dev/fakes/api';
+import { failWith, NETWORK_FAILURE, TIMEOUT_FAILURE } from '../../dev/fakes/api';
 import { JobRunScreen } from '../../src/screens/crew/JobRunScreen';
 import { HomeScreen } from '../../src/screens/owner/HomeScreen';
 import { RequestDetailScreen } from '../../src/screens/owner/RequestDetailScreen';
+import { OutboxScreen } from '../../src/screens/shared/OutboxScreen';
 import { fillField, pressControl, takePhoto } from '../support/interactions';
 import { buildRecord } from '../support/records';
 import { renderScreen } from '../support/renderScreen';
@@ -157,6 +158,27 @@ describe('Job Run', () => {
     await pressControl('Check in');
 
     expect(await screen.findByText('Allow your location')).toBeOnTheScreen();
+  });
+
+  it('replaces a refused note with its edited text', async () => {
+    const phone = await renderJob(uncertainCheckIn, { set_visit_note: failWith(409, 'conflict') });
+    await pressControl(/^Note for the owner/);
+    await fillField('Note', 'Valve chnaged');
+    await pressControl('Save');
+    await waitFor(() => expect(phone.api.listCalls('set_visit_note')).toHaveLength(1));
+    screen.unmount();
+    const { navigations } = await renderScreen(OutboxScreen, { phone });
+    await pressControl('Edit');
+    screen.unmount();
+    phone.api.responses.set_visit_note = phone.api.responses.get_visit;
+    await renderScreen(JobRunScreen, { phone, params: navigations[0].params });
+    await screen.findByDisplayValue('Valve chnaged');
+
+    await fillField('Note', 'Valve changed');
+    await pressControl('Save');
+
+    const body = { note: 'Valve changed' };
+    await waitFor(() => expect(phone.api.listCalls('set_visit_note').at(-1).body).toEqual(body));
   });
 
   it('sends the reason and a photo when the job cannot be done', async () => {

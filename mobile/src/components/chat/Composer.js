@@ -1,12 +1,13 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, TextInput } from 'react-native';
 
+import { useWriteQueue } from '../../context/DataContext';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useOverlays } from '../../context/OverlayContext';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { useDraft } from '../../queries/drafts';
-import { useSendMessage } from '../../queries/messages';
+import { useQueuedMessages, useSendMessage } from '../../queries/messages';
 import { getInputRules } from '../../services/apiRules';
 import { RADII, SIZES, SPACING, TYPOGRAPHY } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -58,12 +59,30 @@ function AttachmentButton({ sendMessage }) {
   );
 }
 
+/** The thread's draft. The refused message `operationId` leaves the queue and is appended to it. */
+function useMessageDraft(threadId, operationId) {
+  const queue = useWriteQueue();
+  const draftState = useDraft(`message:${threadId}`, '');
+  const { draft, setDraft } = draftState;
+  const operation = useQueuedMessages(threadId).find(
+    ({ id, status }) => id === operationId && status === 'failed',
+  );
+  const restoredIdRef = useRef();
+  useEffect(() => {
+    if (draft === undefined || !operation || restoredIdRef.current === operation.id) return;
+    restoredIdRef.current = operation.id;
+    setDraft([draft, operation.body.text].filter(Boolean).join('\n'));
+    queue.discardOperation(operation.id);
+  }, [draft, setDraft, operation, queue]);
+  return draftState;
+}
+
 /** Holds the draft, which survives a restart and is cleared only once its message is stored. */
-export function Composer({ threadId }) {
+export function Composer({ threadId, operationId }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const { draft = '', setDraft, clearDraft } = useDraft(`message:${threadId}`, '');
+  const { draft = '', setDraft, clearDraft } = useMessageDraft(threadId, operationId);
   const sendMessage = useSendMessage(threadId);
   const text = draft.trim();
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useWriteQueue } from '../../context/DataContext';
@@ -6,10 +7,12 @@ import { ErrorBanner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 
-/** Why a queued message has not gone out, with Retry and Discard. */
+/** Why a queued message has not gone out, with Retry, Discard and, for a refused text, Edit. */
 export function QueuedMessageSheet({ operation, onClose }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const queue = useWriteQueue();
+  const editOperation = (operationId) => navigation.setParams({ operationId });
 
   function closeAfter(changeOperation) {
     changeOperation(operation.id);
@@ -27,6 +30,13 @@ export function QueuedMessageSheet({ operation, onClose }) {
         label={t('common.retry')}
         onPress={() => closeAfter(queue.retryOperation)}
       />
+      {operation.status === 'failed' && operation.display.editRoute && (
+        <Button
+          variant="tinted"
+          label={t('common.edit')}
+          onPress={() => closeAfter(editOperation)}
+        />
+      )}
       <Button
         variant="destructive"
         label={t('chat.discardMessage')}

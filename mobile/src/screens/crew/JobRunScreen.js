@@ -94,7 +94,7 @@ export function JobRunScreen({ route }) {
           ))}
           {!visit.checkIn && <JobBrief visit={visit} />}
           <GettingInCard visit={visit} />
-          <WorkRecord visit={visit} />
+          <WorkRecord visit={visit} operationId={route.params.operationId} />
           <CrewReportCard visit={visit} />
           {visit.checkIn && <JobBrief visit={visit} />}
           {isOpen && <AbandonButton visit={visit} />}

@@ -45,13 +45,15 @@ function ReopenFooter({ threadId }) {
   );
 }
 
-function ThreadContent({ threadId }) {
+/** `operationId` selects a refused message to edit, which shows the composer in a closed thread too. */
+function ThreadContent({ threadId, operationId }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const threadQuery = useThreadQuery(threadId);
   const messagesQuery = useMessagesQuery(threadId);
   const isGone = [threadQuery, messagesQuery].some(({ error }) => error?.status === 404);
   const thread = isGone ? undefined : threadQuery.data;
+  const isClosed = thread?.status === 'closed';
   // A message can be queued offline, also in a thread that this phone has never loaded.
   const history = messagesQuery.data ?? (messagesQuery.error?.isConnectionFailure ? [] : null);
 
@@ -74,18 +76,16 @@ function ThreadContent({ threadId }) {
           <QueryView query={threadQuery.error?.status === 404 ? threadQuery : messagesQuery} />
         </ScrollView>
       )}
-      {!isGone &&
-        (thread?.status === 'closed' ? (
-          <ReopenFooter threadId={threadId} />
-        ) : (
-          <Composer threadId={threadId} />
-        ))}
+      {isClosed && <ReopenFooter threadId={threadId} />}
+      {!isGone && (!isClosed || operationId) && (
+        <Composer threadId={threadId} operationId={operationId} />
+      )}
     </ScreenFrame>
   );
 }
 
 export function ThreadScreen({ route }) {
-  const { threadId } = route.params;
+  const { threadId, operationId } = route.params;
   const insets = useSafeAreaInsets();
   return (
     // The keyboard covers the bottom inset, which the frame has already reserved.
@@ -94,7 +94,7 @@ export function ThreadScreen({ route }) {
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >
-      <ThreadContent key={threadId} threadId={threadId} />
+      <ThreadContent key={threadId} threadId={threadId} operationId={operationId} />
     </KeyboardAvoidingView>
   );
 }

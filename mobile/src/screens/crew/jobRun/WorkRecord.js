@@ -10,6 +10,7 @@ import { TextSheet } from '../../../components/forms/TextSheet';
 import { useWriteQueue } from '../../../context/DataContext';
 import { useOverlays } from '../../../context/OverlayContext';
 import { getWorkStage } from '../../../offline/visitProgress';
+import { useOperations } from '../../../queries/operations';
 import { getInputRules } from '../../../services/apiRules';
 import { buildNoteOperation, buildPhotoOperation } from '../../../services/visitWork';
 
@@ -21,11 +22,13 @@ const PHASES_BY_STAGE = {
   finished: 'after',
 };
 
-export function WorkRecord({ visit }) {
+/** `operationId` selects a refused note, which opens for editing. */
+export function WorkRecord({ visit, operationId }) {
   const { t } = useTranslation();
   const queue = useWriteQueue();
   const { capturePhoto } = useOverlays();
-  const [isWritingNote, setIsWritingNote] = useState(false);
+  const refusedNote = useOperations({ kind: 'visitNote' }).find(({ id }) => id === operationId);
+  const [isWritingNote, setIsWritingNote] = useState(Boolean(operationId));
   const phase = PHASES_BY_STAGE[getWorkStage(visit)];
   const addition = useAction(async () => {
     const photo = await capturePhoto({ hint: t(`crew.cameraHints.${phase}`) });
@@ -34,7 +37,7 @@ export function WorkRecord({ visit }) {
         buildPhotoOperation(visit, phase, photo, new Date().toISOString()),
       );
   });
-  if (!phase && visit.photos.length === 0) return null;
+  if (!phase && !refusedNote && visit.photos.length === 0) return null;
   return (
     <Section title={t('crew.photos')}>
       <VisitPhotos photos={visit.photos} columnCount={3}>
@@ -55,9 +58,11 @@ export function WorkRecord({ visit }) {
         label={t('crew.note.label')}
         rules={{ ...getInputRules('VisitNoteInput').note, required: false }}
         draftName={`note:${visit.id}`}
-        initialText={visit.note}
+        initialText={refusedNote?.body.note ?? visit.note}
         submitProps={{ label: t('common.save') }}
-        onSubmit={(note) => queue.enqueueOperation(buildNoteOperation(visit, note))}
+        onSubmit={(note) =>
+          queue.enqueueOperation(buildNoteOperation(visit, note), { replacedId: refusedNote?.id })
+        }
         onClose={() => setIsWritingNote(false)}
       />
     </Section>
