@@ -1,6 +1,6 @@
 import { ApiError } from '../services/apiError';
 
-export const OPERATION_FORMAT_VERSION = 1;
+const OPERATION_FORMAT_VERSION = 1;
 
 /** One user's queued operations: a storage entry each, and their attachments in one directory. */
 export function createOperationStorage({ storage, fileSystem }, userId) {

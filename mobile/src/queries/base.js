@@ -18,7 +18,7 @@ function flattenPages({ pages }) {
   return pages.flatMap((page) => page.items);
 }
 
-export function buildPagedQueryOptions(api, { fetchPage, dependsOn, isPersisted, ...options }) {
+function buildPagedQueryOptions(api, { fetchPage, dependsOn, isPersisted, ...options }) {
   return {
     queryFn: ({ pageParam }) => fetchPage(api, { cursor: pageParam }),
     initialPageParam: null,

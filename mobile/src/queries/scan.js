@@ -3,7 +3,7 @@ import { useDependencies } from '../context/DependenciesContext';
 import { uploadFile } from '../services/files';
 import { scanRequest } from '../services/requests';
 
-export const SCAN_TIMEOUT_MS = 10_000;
+const SCAN_TIMEOUT_MS = 10_000;
 
 /**
  * Uploads the `photos` that have no key yet, then scans, all within SCAN_TIMEOUT_MS.

@@ -2,7 +2,7 @@ import { create as createAxios } from 'axios';
 
 import { convertAxiosError } from './apiError';
 
-export const CALL_TIMEOUT_MS = 15_000;
+const CALL_TIMEOUT_MS = 15_000;
 
 /**
  * Returns `get`, `post`, `put`, `patch` and `delete`, which resolve to the response body and

@@ -1,4 +1,4 @@
-export const UPLOAD_TIMEOUT_MS = 5 * 60_000;
+const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 
 /** @typedef {{uri: string, name: string, mime: string, size?: number}} LocalFile */
 

@@ -1,7 +1,7 @@
 import { getFilePath } from './files';
 
 // The page is printed from one string, in which a thumbnail takes about 50 KB.
-export const MAX_ILLUSTRATED_ENTRY_COUNT = 50;
+const MAX_ILLUSTRATED_ENTRY_COUNT = 50;
 
 async function fetchThumbnailDataUri(api, fileKey) {
   const buffer = await api.get(getFilePath(fileKey, 'thumbnail'), { responseType: 'arraybuffer' });

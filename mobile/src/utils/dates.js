@@ -1,7 +1,7 @@
 // A calendar date is a 'YYYY-MM-DD' string and never passes through a time zone.
 // An instant is an ISO 8601 string or a Date. Business days are those of Spain.
 
-export const BUSINESS_TIME_ZONE = 'Europe/Madrid';
+const BUSINESS_TIME_ZONE = 'Europe/Madrid';
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 

@@ -52,7 +52,7 @@ export function EmptyState({
 
 const ERROR_ICONS = { offline: 'cloud-offline', timeout: 'hourglass', not_found: 'search' };
 
-export function ErrorState({ error, onRetry }) {
+function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const kind = error.code in ERROR_ICONS ? error.code : 'other';
@@ -69,7 +69,7 @@ export function ErrorState({ error, onRetry }) {
 }
 
 /** Reanimated holds the pulse still when the system asks for reduced motion. */
-export function Skeleton({ rowCount = 4 }) {
+function Skeleton({ rowCount = 4 }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const opacity = useSharedValue(1);

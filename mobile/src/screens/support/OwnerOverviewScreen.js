@@ -157,11 +157,11 @@ export function OwnerOverviewScreen({ navigation, route }) {
   const requestsQuery = useRequestsQuery({ ownerId });
   const title = t('support.owner.title');
   if (!ownerQuery.data) return <Screen title={title} query={ownerQuery} />;
-  const refetch = () => Promise.all([ownerQuery.refetch(), requestsQuery.refetch()]);
+  const refetchQueries = () => Promise.all([ownerQuery.refetch(), requestsQuery.refetch()]);
   return (
     <ListScreen
       title={title}
-      query={{ ...requestsQuery, refetch }}
+      query={{ ...requestsQuery, refetch: refetchQueries }}
       listHeader={<OwnerRecords owner={ownerQuery.data} />}
       renderItem={(request) => (
         <RequestCard
