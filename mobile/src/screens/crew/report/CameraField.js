@@ -10,7 +10,10 @@ import { useOverlays } from '../../../context/OverlayContext';
 export function CameraField({ form, label, maxCount }) {
   const { t } = useTranslation();
   const { capturePhoto } = useOverlays();
-  const { field, fieldState } = useController({
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({
     control: form.control,
     name: 'photos',
     rules: { validate: (photos) => photos.length > 0 || t('care.photoRequired') },
@@ -18,18 +21,16 @@ export function CameraField({ form, label, maxCount }) {
 
   async function addPhoto() {
     const photo = await capturePhoto({ hint: label });
-    if (photo) field.onChange([...field.value, photo]);
+    if (photo) onChange([...value, photo]);
   }
 
   return (
-    <Field ref={field.ref} label={label} errorMessage={fieldState.error?.message}>
+    <Field ref={ref} label={label} errorMessage={fieldState.error?.message}>
       <PhotoGrid
-        photos={field.value}
-        onRemove={(photo) => field.onChange(field.value.filter((other) => other !== photo))}
+        photos={value}
+        onRemove={(photo) => onChange(value.filter((other) => other !== photo))}
       >
-        {field.value.length < maxCount && (
-          <AddPhotoCell label={t('care.addPhoto')} onPress={addPhoto} />
-        )}
+        {value.length < maxCount && <AddPhotoCell label={t('care.addPhoto')} onPress={addPhoto} />}
       </PhotoGrid>
     </Field>
   );

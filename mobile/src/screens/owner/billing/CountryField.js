@@ -40,21 +40,24 @@ export function CountryField({ form, name }) {
   const { t } = useTranslation();
   const query = useCountriesQuery();
   const [isOpen, setIsOpen] = useState(false);
-  const { field, fieldState } = useController({
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({
     control: form.control,
     name,
     rules: { required: t('common.validation.required') },
   });
   const label = t('billing.mandate.country');
-  const countryName = query.data?.find(({ code }) => code === field.value)?.name;
+  const countryName = query.data?.find(({ code }) => code === value)?.name;
 
   function chooseCountry(code) {
-    field.onChange(code);
+    onChange(code);
     setIsOpen(false);
   }
 
   return (
-    <Field ref={field.ref} label={label} errorMessage={fieldState.error?.message}>
+    <Field ref={ref} label={label} errorMessage={fieldState.error?.message}>
       <Button
         variant="secondary"
         icon="globe-outline"
@@ -64,7 +67,7 @@ export function CountryField({ form, name }) {
       <Sheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
         <QueryView query={query}>
           {(countries) => (
-            <CountryChoices countries={countries} value={field.value} onChange={chooseCountry} />
+            <CountryChoices countries={countries} value={value} onChange={chooseCountry} />
           )}
         </QueryView>
       </Sheet>
