@@ -2,6 +2,7 @@ import pytest
 
 from jacaranda.models.files import StoredFile
 from jacaranda.models.invoices import Invoice
+from jacaranda.models.notifications import Notification
 from tests.support.builders import build_property_input, create_owner, create_photo, create_property
 from tests.support.harness import read_body, read_error
 from tests.support.jobs import create_approved_job, create_quoted_job, create_submitted_job
@@ -115,3 +116,11 @@ async def test_delete_keeps_the_invoice_and_removes_the_photos(harness, tmp_path
         "Villa Azahar"
     ]
     assert list((tmp_path / "files" / "thumbnails").iterdir()) == []
+
+
+async def test_delete_removes_the_crews_notifications_about_the_property(harness):
+    job = await create_approved_job(harness)
+
+    read_body(await job.owner.delete(f"/properties/{job.property_id}"))
+
+    assert await harness.list_rows(Notification, user_id=job.crew.id) == []

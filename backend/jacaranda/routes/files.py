@@ -49,12 +49,14 @@ async def download_file(
     if is_thumbnail and stored_file.width is None:
         raise NotFoundError("Thumbnail", file_key)
     path = files.get_storage_path(file_key, thumbnail=is_thumbnail)
+    # An export holds access notes and IBANs in clear.
+    is_export = stored_file.purpose is FilePurpose.EXPORT
     return StreamingResponse(
         await runtime.gateways.file_storage.open_object_stream(path),
         media_type="image/jpeg" if is_thumbnail else stored_file.mime,
         headers={
             **build_download_headers(stored_file.name),
-            "Cache-Control": "private, max-age=31536000, immutable",
+            "Cache-Control": "no-store" if is_export else "private, max-age=31536000, immutable",
             "Vary": "Authorization",
         },
     )

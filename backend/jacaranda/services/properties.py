@@ -1,17 +1,19 @@
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select, update
+from sqlalchemy import delete, exists, or_, select, union_all, update
 from sqlalchemy.orm import selectinload
 
 from jacaranda.core.errors import ConflictError, InvalidInputError
 from jacaranda.core.pagination import PageQuery, fetch_page
 from jacaranda.models.files import FileAttachment, FilePurpose, StoredFile
+from jacaranda.models.home_care import LeakAlert
 from jacaranda.models.key_holdings import KeyHolding, KeyHoldingStatus
+from jacaranda.models.notifications import Notification
 from jacaranda.models.plans import Plan
 from jacaranda.models.properties import Appliance, Property
 from jacaranda.models.requests import CLOSED_REQUEST_STATUSES, ServiceRequest
 from jacaranda.models.threads import ChatThread
-from jacaranda.models.visits import Visit, VisitStatus
+from jacaranda.models.visits import ACTIVE_VISIT_STATUSES, Visit, VisitStatus
 from jacaranda.schemas.base import Page
 from jacaranda.schemas.properties import PropertyInput, PropertyPatch, PropertyResponse
 from jacaranda.services.context import Actor, Context
@@ -115,7 +117,10 @@ async def _check_deletable(context: Context, property_id: UUID) -> None:
         ),
         "property_has_open_visit": exists().where(
             Visit.property_id == property_id,
-            Visit.status.in_(UNSETTLED_VISIT_STATUSES) | Visit.needs_follow_up,
+            Visit.status.in_(UNSETTLED_VISIT_STATUSES)
+            | Visit.needs_follow_up
+            # The revised work is invoiced only when its follow-up is approved.
+            | (Visit.status.in_(ACTIVE_VISIT_STATUSES) & Visit.previous_visit_id.is_not(None)),
         ),
         "property_keys_held": exists().where(
             KeyHolding.property_id == property_id, KeyHolding.is_in_custody
@@ -141,10 +146,26 @@ async def _list_attached_file_keys(context: Context, property_id: UUID) -> list[
     return list(await context.session.scalars(statement))
 
 
+async def _delete_notifications(context: Context, property_id: UUID) -> None:
+    """They quote the property's name and its messages, and have no foreign key to it."""
+    request_ids = select(ServiceRequest.id).filter_by(property_id=property_id)
+    record_ids = union_all(
+        select(Property.id).filter_by(id=property_id),
+        request_ids,
+        select(ChatThread.id).where(ChatThread.request_id.in_(request_ids)),
+        select(Visit.id).filter_by(property_id=property_id),
+        select(LeakAlert.id).filter_by(property_id=property_id),
+    )
+    await context.session.execute(
+        delete(Notification).where(Notification.resource_id.in_(record_ids))
+    )
+
+
 async def delete_property(context: Context, owner: Actor, property_id: UUID) -> None:
     """Delete the property with its plans, history and files. Its invoices remain."""
     home = await get_property(context, owner, property_id, lock=True)
     await _check_deletable(context, property_id)
+    await _delete_notifications(context, property_id)
     await cancel_plans(context, Plan.property_id == property_id)
     file_keys = await _list_attached_file_keys(context, property_id)
     await context.session.execute(
