@@ -114,3 +114,13 @@ async def test_message_enqueued_by_a_handler_is_delivered_at_once(harness, handl
     await dispatch_outbox(harness.runtime, await enqueue_messages(harness.runtime, kind="parent"))
 
     assert len(handler.record_ids) == 1
+
+
+async def test_failure_log_has_the_error_type_and_frames_but_no_text(harness, handler, caplog):
+    handler.errors = [ConnectionError("karin@example.com")]
+
+    await dispatch_outbox(harness.runtime, await enqueue_messages(harness.runtime))
+
+    assert "ConnectionError" in caplog.text
+    assert "raise self.errors.pop(0)" in caplog.text
+    assert "karin@example.com" not in caplog.text

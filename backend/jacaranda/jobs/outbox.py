@@ -1,6 +1,7 @@
 """Delivers outbox messages at least once."""
 
 import logging
+import traceback
 from collections.abc import Sequence
 from dataclasses import dataclass, fields, replace
 from datetime import timedelta
@@ -79,11 +80,22 @@ async def _record_failure(runtime: Runtime, message: ClaimedMessage, error: Exce
         )
 
 
+def _log_failure(message: ClaimedMessage, error: Exception) -> None:
+    """Omit the text of `error` and of its causes, as an SMTP error quotes the recipient."""
+    logger.error(
+        "outbox message id=%s kind=%s failed with %s\n%s",
+        message.id,
+        message.kind,
+        type(error).__name__,
+        "".join(traceback.format_tb(error.__traceback__)),
+    )
+
+
 async def _deliver_message(runtime: Runtime, message: ClaimedMessage) -> None:
     try:
         await load_jobs().outbox_handlers[message.kind](runtime, message.record_id)
     except Exception as error:
-        logger.exception("outbox message id=%s kind=%s failed", message.id, message.kind)
+        _log_failure(message, error)
         await _record_failure(runtime, message, error)
     else:
         await runtime.database.fetch_rows(_DELETE_BY_ID, message_id=message.id)
