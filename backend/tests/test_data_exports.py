@@ -155,3 +155,14 @@ async def test_account_deletion_during_a_build_leaves_no_file(harness, monkeypat
     read_body(await owner.post("/me/exports"))
 
     assert list_stored_paths(harness) == set()
+
+
+@pytest.mark.parametrize("key_name", ["fileKey", "archiveKey"])
+async def test_export_download_is_not_cached(harness, key_name):
+    owner, property_id = await create_vault(harness)
+    await create_document(owner, property_id)
+    export = await create_export(owner)
+
+    response = await owner.get(f"/files/{export[key_name]}")
+
+    assert (response.status_code, response.headers["Cache-Control"]) == (200, "no-store")
