@@ -6,6 +6,7 @@ from jacaranda.models.notifications import Notification
 from tests.support.builders import build_property_input, create_owner, create_photo, create_property
 from tests.support.harness import read_body, read_error
 from tests.support.jobs import create_approved_job, create_quoted_job, create_submitted_job
+from tests.support.plans import create_plan, finish_first_visit
 
 PUMP = {"kind": "Pool pump", "brand": "AstralPool", "installedOn": "2024-03-01"}
 
@@ -97,6 +98,16 @@ async def test_delete_is_blocked_by_an_open_request(harness):
     response = await job.owner.delete(f"/properties/{job.property_id}")
 
     assert read_error(response) == (409, "property_has_open_request")
+
+
+async def test_delete_is_blocked_by_the_booked_revision_of_a_plan_visit(harness):
+    job = await finish_first_visit(harness, await create_plan(harness))
+    read_body(await job.post_revision())
+    read_body(await job.agent.post(f"/visits/{job.visit_id}/follow-up", job.build_assignment()))
+
+    response = await job.owner.delete(f"/properties/{job.property_id}")
+
+    assert read_error(response) == (409, "property_has_open_visit")
 
 
 @pytest.mark.parametrize("path", ["/requests/{request_id}/cancel", "/quotes/{quote_id}/decline"])
