@@ -2,7 +2,7 @@ from uuid import UUID
 
 import pytest
 
-from jacaranda.models.invoices import Invoice
+from jacaranda.models.invoices import FinalNotice, Invoice
 from jacaranda.models.notifications import Notification
 from jacaranda.models.payments import SepaMandate, Transaction
 from jacaranda.models.requests import ServiceRequest
@@ -65,6 +65,51 @@ async def test_deletion_keeps_the_mandate_of_a_pending_debit(harness):
     [transaction] = await harness.list_rows(Transaction, status="pending")
     [mandate] = await harness.list_rows(SepaMandate)
     assert transaction.payment_method_id == mandate.payment_method_id
+
+
+def list_invoice_emails(harness):
+    return [email for email in harness.fakes.mail.emails if email.subject.startswith("Invoice")]
+
+
+@pytest.mark.parametrize(
+    ("method_kind", "expected_text"),
+    [("sepa", "SEPA Direct Debit"), ("card", "By card"), (None, "Please transfer")],
+)
+async def test_deletion_emails_the_final_invoice_notice(harness, method_kind, expected_text):
+    job = await create_finished_job(harness)
+    if method_kind == "sepa":
+        await create_mandate(job.owner)
+    elif method_kind == "card":
+        await create_default_card(harness, job.owner)
+
+    read_body(await delete_account(job.owner))
+
+    [email] = list_invoice_emails(harness)
+    assert (email.recipient, email.subject[-7:]) == (job.owner.email, "€115.00")
+    assert expected_text in email.body
+    assert await harness.list_rows(FinalNotice) == []
+
+
+async def test_final_notice_is_retried_after_a_mail_failure(harness):
+    job = await create_finished_job(harness)
+    harness.fakes.mail.remaining_failure_count = 1
+    read_body(await delete_account(job.owner))
+    assert list_invoice_emails(harness) == []
+
+    await harness.advance_time(minutes=1)
+
+    assert [email.recipient for email in list_invoice_emails(harness)] == [job.owner.email]
+
+
+async def test_undeliverable_final_notice_is_deleted_after_30_days(harness):
+    job = await create_finished_job(harness)
+    harness.fakes.mail.remaining_failure_count = 100
+    read_body(await delete_account(job.owner))
+    assert len(await harness.list_rows(FinalNotice)) == 1
+
+    await harness.advance_time(days=31)
+
+    assert await harness.list_rows(FinalNotice) == []
 
 
 @pytest.mark.parametrize("create_job", [create_scheduled_job, create_started_job])

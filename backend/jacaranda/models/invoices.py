@@ -94,3 +94,13 @@ class Invoice(Record):
     @property
     def pdf_key(self) -> str:
         return f"invoices/{self.id}.pdf"
+
+
+class FinalNotice(Record):
+    """The address of a deleted owner, kept until the email about `invoice_id` is sent."""
+
+    __tablename__ = "final_notices"
+
+    invoice_id: Mapped[UUID] = mapped_column(ForeignKey("invoices.id"), index=True)
+    recipient: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(index=True)

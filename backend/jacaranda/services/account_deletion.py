@@ -18,6 +18,7 @@ from jacaranda.services.context import Actor, Context
 from jacaranda.services.data_policy import select_user_row_ids
 from jacaranda.services.events import publish_invalidation
 from jacaranda.services.files import delete_unattached_files
+from jacaranda.services.final_notices import enqueue_final_notices
 from jacaranda.services.key_holdings import end_owner_subscriptions
 from jacaranda.services.request_transitions import lock_visit
 from jacaranda.services.scheduling import cancel_visit, release_crew_visits
@@ -81,7 +82,9 @@ async def _end_owner_services(context: Context, owner_id: UUID) -> None:
     await _delete_notifications_about(context, owner_id)
     for visit in unfinished_visits:
         cancel_visit(context, visit)
-    await end_owner_subscriptions(context, await context.session.get_one(User, owner_id))
+    owner = await context.session.get_one(User, owner_id)
+    await end_owner_subscriptions(context, owner)
+    await enqueue_final_notices(context, owner)
     await detach_payment_data(context, owner_id)
     publish_invalidation(context, "requests", owner_id, [])
 

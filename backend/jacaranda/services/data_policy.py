@@ -83,6 +83,8 @@ TABLE_POLICIES: dict[str, TablePolicy] = {
     "bank_imports": OPERATOR_DATA,
     "sepa_batches": OPERATOR_DATA,
     "auth_attempt_counters": OPERATOR_DATA,
+    # Created by a deletion, and deleted once the email is sent.
+    "final_notices": OPERATOR_DATA,
     "invoice_counters": OPERATOR_DATA,
     "operator_settings": OPERATOR_DATA,
     "outbox_messages": OPERATOR_DATA,

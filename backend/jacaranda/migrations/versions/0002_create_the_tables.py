@@ -1911,6 +1911,23 @@ def upgrade() -> None:
         op.f("ix_visit_status_changes_visit_id"), "visit_status_changes", ["visit_id"], unique=False
     )
     op.create_table(
+        "final_notices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoices.id"], name=op.f("fk_final_notices_invoice_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_final_notices")),
+    )
+    op.create_index(
+        op.f("ix_final_notices_created_at"), "final_notices", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_final_notices_invoice_id"), "final_notices", ["invoice_id"], unique=False
+    )
+    op.create_table(
         "leak_alerts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("property_id", sa.Uuid(), nullable=False),
